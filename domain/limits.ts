@@ -1,0 +1,30 @@
+/** Stated limits. Forms and the server enforce the same values through the shared schemas. */
+export const LIMITS = {
+  requestBytes: 1024 * 1024,
+  itemsPerWrite: 200,
+  clockAheadMs: 5 * 60 * 1000,
+  /** Android's AsyncStorage cannot read back a value over 2 MB. */
+  recordBytesPerUser: 1_700_000,
+  liveRecordsPerUser: {
+    workplaces: 100,
+    shifts: 4000,
+    leaves: 300,
+    monthChecks: 500,
+    settlements: 100,
+  },
+  minUserAge: 13,
+  maxUserAge: 18,
+  shiftMinutes: 16 * 60,
+  leaveDays: 366,
+  termChanges: 50,
+  hourlyWage: 1000,
+  travelPerDay: 500,
+  monthlyPay: 1_000_000,
+  distanceKm: 100,
+  nameLength: 80,
+  titleLength: 120,
+  noteLength: 200,
+  descriptionLength: 2000,
+  messageLength: 4000,
+  articleBytes: 50_000,
+} as const;
