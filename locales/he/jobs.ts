@@ -1,0 +1,4 @@
+import type { jobs as english } from '../en/jobs';
+import type { HebrewTranslation } from '../translation';
+
+export const jobs: HebrewTranslation<typeof english> = {};
