@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { AppText } from '../AppText';
+import { Column } from '../Layout';
+
+export interface FieldLayoutProps {
+  label?: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A field's label above it, and its error, or else its hint, below. */
+export function FieldLayout({
+  label,
+  hint,
+  error,
+  children,
+}: FieldLayoutProps & { children?: ReactNode }): ReactNode {
+  return (
+    <Column gap="xs">
+      {label ? <AppText variant="label">{label}</AppText> : null}
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="detail" color="errorText">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? <AppText variant="detail">{hint}</AppText> : null}
+    </Column>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { IconName } from '@/theme/icons';
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Screen, type ScreenProps } from '../Screen';
+import { DiscardGuard } from './DiscardGuard';
+
+interface FormScreenProps<Values extends FieldValues, Output> extends Pick<
+  ScreenProps,
+  'title' | 'headerAction' | 'children'
+> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Saves the values and navigates away. A rejection is shown above the submit button. */
+  onSubmit: (values: Output) => Promise<void>;
+  submitLabel?: string;
+  submitIcon?: IconName;
+  /** True while another action that closes the screen, such as a delete, is pending. */
+  isClosing?: boolean;
+}
+
+export function FormScreen<Values extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  submitIcon = 'checkmark',
+  isClosing,
+  children,
+  ...screenProps
+}: FormScreenProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [submitError, setSubmitError] = useState<string | null>(null);
+
+  const submission = useAsyncAction(async () => {
+    setSubmitError(null);
+    await form.handleSubmit(onSubmit, () =>
+      AccessibilityInfo.announceForAccessibility(t('common.fixFields')),
+    )();
+  }, setSubmitError);
+
+  const footer = (
+    <>
+      {submitError !== null && <Banner tone="danger" message={submitError} />}
+      {Object.keys(errors).length > 0 && (
+        <AppText variant="detail" color="errorText" isCentered>
+          {t('common.fixFields')}
+        </AppText>
+      )}
+      <Button
+        label={submitLabel ?? t('common.save')}
+        icon={submitIcon}
+        isPending={submission.isPending}
+        onPress={submission.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen {...screenProps} footer={footer}>
+      {children}
+      <DiscardGuard hasUnsavedChanges={isDirty && !submission.isPending && !isClosing} />
+    </Screen>
+  );
+}

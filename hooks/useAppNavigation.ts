@@ -1,0 +1,6 @@
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import type { RootStackParamList } from '@/constants/routes';
+
+export function useAppNavigation(): NavigationProp<RootStackParamList> {
+  return useNavigation<NavigationProp<RootStackParamList>>();
+}
