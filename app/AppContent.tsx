@@ -1,0 +1,43 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { CrashBoundary } from '@/components/common/CrashBoundary';
+import { RecoveryScreen } from '@/components/common/RecoveryScreen';
+import { ToastProvider } from '@/components/common/ToastProvider';
+import { useServices } from '@/context/ServicesContext';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { loadStoredData } from '@/store/session/loadStoredData';
+import { selectLoadStatus, selectUser } from '@/store/session/sessionSlice';
+import { RootNavigator } from './navigation/RootNavigator';
+import { PreferencesProvider } from './PreferencesProvider';
+
+/** Renders nothing behind the splash screen until the stored data has been read. */
+export function AppContent(): ReactNode {
+  const { crashReporter } = useServices();
+  const dispatch = useAppDispatch();
+  const loadStatus = useAppSelector(selectLoadStatus);
+  const userId = useAppSelector((state) => selectUser(state)?.id);
+
+  useEffect(() => {
+    if (loadStatus !== 'loading') {
+      SplashScreen.hide();
+    }
+  }, [loadStatus]);
+
+  if (loadStatus === 'loading') {
+    return null;
+  }
+  return (
+    <PreferencesProvider>
+      {loadStatus === 'failed' ? (
+        <RecoveryScreen cause="storageUnreadable" onRetry={() => dispatch(loadStoredData())} />
+      ) : (
+        // The key discards all screens and toasts when the user changes.
+        <CrashBoundary key={userId} crashReporter={crashReporter}>
+          <ToastProvider>
+            <RootNavigator />
+          </ToastProvider>
+        </CrashBoundary>
+      )}
+    </PreferencesProvider>
+  );
+}

@@ -1,0 +1,70 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { ProfileSetupScreen } from '@/app/auth/ProfileSetupScreen';
+import { WelcomeScreen } from '@/app/auth/WelcomeScreen';
+import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
+import type { RootStackParamList } from '@/constants/routes';
+import { useAppTheme } from '@/context/AppThemeContext';
+import type { User } from '@/domain/records/user';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectUser } from '@/store/session/sessionSlice';
+import { DrawerNavigator } from './DrawerNavigator';
+import { collectScreens } from './screens/allScreens';
+import type { StackScreenMap } from './screens/screenMap';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The screens that `user` may reach. The first is the initial route. */
+function getAvailableScreens(user: User | null): StackScreenMap {
+  if (!user) {
+    return { Welcome: WelcomeScreen };
+  }
+  if (user.role === 'staff') {
+    return { Drawer: DrawerNavigator, ...collectScreens('stack'), ...collectScreens('staffStack') };
+  }
+  if (!user.birthDate) {
+    return { ProfileSetup: ProfileSetupScreen };
+  }
+  return { Drawer: DrawerNavigator, ...collectScreens('stack') };
+}
+
+export function RootNavigator(): ReactNode {
+  const { scheme, direction, colors } = useAppTheme();
+  const user = useAppSelector(selectUser);
+  const isMotionReduced = useReducedMotion();
+  const navigationTheme: Theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.card,
+      text: colors.text,
+      border: colors.border,
+    },
+  };
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        {Object.entries(getAvailableScreens(user)).map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof RootStackParamList}
+            component={component as ComponentType}
+          />
+        ))}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+import type { FeatureScreens } from './screenMap';
+
+export const helpScreens: FeatureScreens = {};

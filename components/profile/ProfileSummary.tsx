@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/common/Card';
+import { CardHeader } from '@/components/common/CardHeader';
+import { getAge } from '@/domain/calendar';
+import { findMinimumWage } from '@/domain/rates';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useToday } from '@/hooks/useClock';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUser } from '@/hooks/useUser';
+import { selectRateTables } from '@/store/caches/cachesSlice';
+
+export function ProfileSummary(): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { name, birthDate, city } = useUser();
+  const today = useToday();
+  const rateTables = useAppSelector(selectRateTables);
+
+  function listDetails(): string[] {
+    if (!birthDate) {
+      return [t('profile.staffMember')];
+    }
+    const age = t('profile.age', { age: getAge(birthDate, today) });
+    const minimumWage = findMinimumWage(rateTables, birthDate, today);
+    return [
+      city ? `${age} · ${city}` : age,
+      minimumWage ? t('profile.minimumWage', { wage: formatMoney(minimumWage) }) : '',
+    ];
+  }
+
+  const [title, ...subtitleLines] = [name, ...listDetails()].filter(Boolean);
+  return (
+    <Card>
+      <CardHeader
+        isProminent
+        icon={{ name: 'person-outline', color: 'orange' }}
+        title={title}
+        subtitle={subtitleLines.join('\n')}
+      />
+    </Card>
+  );
+}
