@@ -12,7 +12,12 @@ import { jobLogSchema } from '../records/jobLog';
 import { type Endpoint, idParamsSchema } from './endpoint';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
-/** A client-generated id. Repeating a call with the same id creates nothing new. */
+export const HELP_LIMITS = { unclosedRequestsPerUser: 20, repliesPerSide: 100 } as const;
+
+/**
+ * A client-generated id. Repeating a call with the same id creates nothing new.
+ * A request gets its own id, which the response contains.
+ */
 const idempotencyIdSchema = idSchema.optional();
 const replyBodySchema = z.object({ id: idempotencyIdSchema, text: helpMessageSchema });
 

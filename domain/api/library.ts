@@ -3,6 +3,9 @@ import { articleContentSchema, articleSchema } from '../records/article';
 import { versionSchema } from '../records/fields';
 import { emptyResponseSchema, type Endpoint, idParamsSchema } from './endpoint';
 
+/** The size limit of `GET /library`, so that a phone can cache it as one value. */
+export const MAX_LIBRARY_BYTES = 1_000_000;
+
 export const libraryEndpoints = {
   list: {
     method: 'GET',

@@ -17,7 +17,7 @@ export interface WriteResult<Row> {
 /** Items are validated one at a time, so that an invalid item does not fail its batch. */
 const writeBodySchema = z.object({ items: z.array(z.unknown()).max(LIMITS.itemsPerWrite) });
 
-interface WriteEndpoint<Row> extends Pick<Endpoint, 'method' | 'url' | 'summary'> {
+export interface WriteEndpoint<Row> extends Pick<Endpoint, 'method' | 'url' | 'summary'> {
   body: typeof writeBodySchema;
   response: z.ZodType<{ serverTime: string; results: WriteResult<Row>[] }>;
 }

@@ -1,0 +1,138 @@
+import {
+  and,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  ilike,
+  isNull,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import { getBoundsOfDistance, isPointWithinRadius } from 'geolib';
+import type { z } from 'zod';
+import type { adEndpoints, staffAdEndpoints } from '@/domain/api/ads';
+import type { Page } from '@/domain/api/pagination';
+import type { JobAd, JobAdContent } from '@/domain/records/jobAd';
+import { NOW } from '@/server/db/columns';
+import type { Executor } from '@/server/db/database';
+import { filterByVersion, throwUpdateFailure } from '@/server/db/optimisticLock';
+import { createPage, filterAfterCursor, PAGE_QUERY_LIMIT } from '@/server/db/pagination';
+import { ApiError } from '@/server/http/apiError';
+import { normalizePhone } from '@/server/messaging/contacts';
+import { getTodayInIsrael } from '@/server/time';
+import { jobAds } from './tables';
+
+type BoardQuery = z.output<typeof adEndpoints.list.query>;
+type SearchQuery = z.output<typeof staffAdEndpoints.search.query>;
+
+/** Rounding to 0.1° moves a position by up to 0.05° on each axis, which is under 7.9 km. */
+const ROUNDING_MARGIN_KM = 8;
+
+const { createdAt: createdAtColumn, ...adColumns } = getTableColumns(jobAds);
+
+async function selectLiveAds(
+  db: Executor,
+  { type, minWage }: BoardQuery,
+  areaFilter?: SQL,
+): Promise<JobAd[]> {
+  return db
+    .select(adColumns)
+    .from(jobAds)
+    .where(
+      and(
+        eq(jobAds.status, 'published'),
+        or(isNull(jobAds.expiresOn), gte(jobAds.expiresOn, getTodayInIsrael())),
+        type && eq(jobAds.type, type),
+        minWage ? gte(jobAds.hourlyWage, minWage) : undefined,
+        areaFilter,
+      ),
+    )
+    .orderBy(desc(jobAds.publishedAt), jobAds.id);
+}
+
+/** Has no row limit: ranking runs on the phone, so any ad in range could rank first. */
+export async function listLiveAds(db: Executor, query: BoardQuery): Promise<JobAd[]> {
+  if (query.lat === undefined || query.lng === undefined) {
+    return selectLiveAds(db, query);
+  }
+  const center = { lat: query.lat, lng: query.lng };
+  const radiusMeters = (query.radiusKm + ROUNDING_MARGIN_KM) * 1000;
+  const [southWest, northEast] = getBoundsOfDistance(center, radiusMeters);
+  const ads = await selectLiveAds(
+    db,
+    query,
+    between(jobAds.lat, southWest.latitude, northEast.latitude),
+  );
+  return ads.filter((ad) => isPointWithinRadius(ad, center, radiusMeters));
+}
+
+function filterByText(search: string): SQL | undefined {
+  const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
+  return or(
+    ...[jobAds.title, jobAds.employer, jobAds.city].map((column) => ilike(column, pattern)),
+  );
+}
+
+export async function searchAds(
+  db: Executor,
+  { search, status, cursor }: SearchQuery,
+): Promise<Page<JobAd>> {
+  const rows = await db
+    .select({ ad: adColumns, createdAt: createdAtColumn })
+    .from(jobAds)
+    .where(
+      and(
+        search ? filterByText(search) : undefined,
+        status && eq(jobAds.status, status),
+        filterAfterCursor(createdAtColumn, jobAds.id, cursor),
+      ),
+    )
+    .orderBy(desc(createdAtColumn), desc(jobAds.id))
+    .limit(PAGE_QUERY_LIMIT);
+  const { items, nextCursor } = createPage(rows, (row) => [row.createdAt, row.ad.id]);
+  return { items: items.map((row) => row.ad), nextCursor };
+}
+
+export async function getAd(db: Executor, id: string): Promise<JobAd> {
+  const [ad] = await db.select(adColumns).from(jobAds).where(eq(jobAds.id, id));
+  if (!ad) {
+    throw new ApiError('not_found', 'No ad has this id');
+  }
+  return ad;
+}
+
+export async function createAd(db: Executor, content: JobAdContent): Promise<JobAd> {
+  const [ad] = await db
+    .insert(jobAds)
+    .values({
+      ...content,
+      contactPhone: normalizePhone(content.contactPhone),
+      publishedAt: content.status === 'published' ? NOW : null,
+    })
+    .returning(adColumns);
+  return ad;
+}
+
+export async function updateAd(
+  db: Executor,
+  id: string,
+  version: number,
+  content: JobAdContent,
+): Promise<JobAd> {
+  // Editing an ad that is already published must not make it rank as newer.
+  const publishedAt = sql`case when ${jobAds.status} = 'published' then ${jobAds.publishedAt} else ${NOW} end`;
+  const [ad] = await db
+    .update(jobAds)
+    .set({
+      ...content,
+      contactPhone: normalizePhone(content.contactPhone),
+      publishedAt: content.status === 'published' ? publishedAt : undefined,
+      version: version + 1,
+    })
+    .where(filterByVersion(jobAds, id, version))
+    .returning(adColumns);
+  return ad ?? throwUpdateFailure(db, jobAds, id);
+}

@@ -1,0 +1,29 @@
+import { rateTableSchema } from '@/domain/records/rateTable';
+import { rateTables } from '@/server/rates/tables';
+import starterRateTables from '@/server/starter/rate-tables.json';
+import { syncState } from '@/server/sync/tables';
+import type { Executor } from './database';
+import { appliedDataMigrations } from './tables';
+
+/**
+ * Each runs once per database, so starter content that staff edit or delete stays that way.
+ * Ship later content under a new name, and never rename an entry.
+ */
+const DATA_MIGRATIONS: Record<string, (transaction: Executor) => Promise<unknown>> = {
+  'sync-epoch': (transaction) => transaction.insert(syncState).values({}),
+  'starter-rate-tables': (transaction) =>
+    transaction
+      .insert(rateTables)
+      .values(starterRateTables.map((table) => ({ data: rateTableSchema.parse(table) })))
+      .onConflictDoNothing(),
+};
+
+export async function applyDataMigrations(transaction: Executor): Promise<void> {
+  const applied = await transaction.select().from(appliedDataMigrations);
+  for (const [name, applyMigration] of Object.entries(DATA_MIGRATIONS)) {
+    if (!applied.some((migration) => migration.name === name)) {
+      await applyMigration(transaction);
+      await transaction.insert(appliedDataMigrations).values({ name });
+    }
+  }
+}
