@@ -1,1 +1,6 @@
-export const hours = {};
+export const hours = {
+  refusals: {
+    jobEnded: 'This job has ended. To change it, delete its settlement first.',
+    overlap: 'This overlaps your shift on {{date}}, {{times}}.',
+  },
+};
