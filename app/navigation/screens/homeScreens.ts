@@ -1,3 +1,6 @@
+import { HomeScreen } from '@/app/teen/HomeScreen';
 import type { FeatureScreens } from './screenMap';
 
-export const homeScreens: FeatureScreens = {};
+export const homeScreens: FeatureScreens = {
+  drawer: { Home: HomeScreen },
+};

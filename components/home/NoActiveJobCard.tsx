@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { CardHeader } from '@/components/common/CardHeader';
+import { Column } from '@/components/common/Layout';
+import { ListRow } from '@/components/common/ListRow';
+import { TextButton } from '@/components/common/TextButton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUser } from '@/hooks/useUser';
+import { DESTINATION_ICONS } from '@/theme/icons';
+
+const FIRST_RUN_STEPS = [
+  { key: 'job', icon: DESTINATION_ICONS.MyJobs },
+  { key: 'shifts', icon: { name: 'time-outline', color: 'orange' } },
+  { key: 'pay', icon: { name: 'receipt-outline', color: 'indigo' } },
+] as const;
+
+export function NoActiveJobCard({ hasEndedJob }: { hasEndedJob: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Card>
+      {hasEndedJob ? (
+        <CardHeader
+          isProminent
+          icon={DESTINATION_ICONS.MyJobs}
+          title={t('home.noActiveJob.title')}
+          subtitle={t('home.noActiveJob.subtitle')}
+        />
+      ) : (
+        <FirstRunSteps />
+      )}
+      <Column gap="xs">
+        <Button
+          label={t('home.noActiveJob.addJob')}
+          icon="add"
+          onPress={() => navigation.navigate('JobForm')}
+        />
+        <TextButton
+          label={t('home.noActiveJob.findJob')}
+          onPress={() => navigation.navigate('Drawer', { screen: 'JobBoard' })}
+        />
+      </Column>
+    </Card>
+  );
+}
+
+function FirstRunSteps(): ReactNode {
+  const { t } = useTranslation();
+  const { displayName: name } = useUser();
+  return (
+    <>
+      <View>
+        <AppText variant="headline">
+          {name ? t('home.firstRun.titleWithName', { name }) : t('home.firstRun.title')}
+        </AppText>
+        <AppText color="mutedText">{t('home.firstRun.subtitle')}</AppText>
+      </View>
+      <View>
+        {FIRST_RUN_STEPS.map(({ key, icon }) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            title={t(`home.firstRun.steps.${key}.title`)}
+            subtitle={t(`home.firstRun.steps.${key}.subtitle`)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
