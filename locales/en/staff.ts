@@ -1,1 +1,24 @@
-export const staff = {};
+export const staff = {
+  greeting: 'Hello, {{name}}',
+  nameIsPublic: 'Teens see this name on your replies.',
+  missingName: {
+    title: 'Choose a display name',
+    message: 'Teens see it on your replies. They never see your phone or e-mail.',
+  },
+  outdatedRates: {
+    title: 'The newest rates are over a year old',
+    message: 'They began on {{date}}, and the minimum wage changes every 1 April. Add a table.',
+  },
+  unconfirmedRates: {
+    title: 'The newest rates are unconfirmed',
+    message: 'Check the table from {{date}} against its source, then record the date.',
+  },
+  toolsTitle: 'Tools',
+  tools: {
+    StaffInbox: 'Help inbox',
+    StaffAds: 'Job ads',
+    StaffQuestions: 'Questions',
+    StaffArticles: 'Articles',
+    StaffRateTables: 'Rate tables',
+  },
+};
