@@ -31,8 +31,10 @@ export function listHourlyLines(shifts: readonly PricedShift[]): HourlyLine[] {
         lines.push(line);
       }
       line.minutes += minutes;
-      line.amount = roundExactPay(getExactPay(line));
     }
+  }
+  for (const line of lines) {
+    line.amount = roundExactPay(getExactPay(line));
   }
   return lines.sort(
     (left, right) =>
