@@ -16,18 +16,27 @@ export function toDayNumber(date: string): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
+/** Several times faster than `format`, which the pay engine would call for every month. */
+function toDate(moment: dayjs.Dayjs): string {
+  return moment.toISOString().slice(0, DATE_FORMAT.length);
+}
+
+export function fromDayNumber(dayNumber: number): string {
+  return toDate(dayjs.utc(dayNumber * MS_PER_DAY));
+}
+
 /** 0 is Sunday. */
 export function getWeekday(date: string): number {
   return (toDayNumber(date) + UNIX_EPOCH_WEEKDAY) % 7;
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+  return fromDayNumber(toDayNumber(date) + dayCount);
 }
 
 /** Clamps to the last day of the resulting month. */
 export function addMonths(date: string, monthCount: number): string {
-  return dayjs.utc(date).add(monthCount, 'month').format(DATE_FORMAT);
+  return toDate(dayjs.utc(Date.parse(date)).add(monthCount, 'month'));
 }
 
 /** Counts both `from` and `to`. */
@@ -54,7 +63,7 @@ export function getMonthStart(month: string): string {
 }
 
 export function getMonthEnd(month: string): string {
-  return dayjs.utc(getMonthStart(month)).endOf('month').format(DATE_FORMAT);
+  return `${month}-${dayjs.utc(Date.parse(getMonthStart(month))).daysInMonth()}`;
 }
 
 export function offsetMonth(month: string, monthCount: number): string {
@@ -72,7 +81,7 @@ export function getAge(birthDate: string, date: string): number {
 }
 
 export function toMinuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return (Number(time[0]) * 10 + Number(time[1])) * 60 + Number(time[3]) * 10 + Number(time[4]);
 }
 
 /** Formats `minutes` as `HH:mm`, wrapping around midnight in both directions. */
