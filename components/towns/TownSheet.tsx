@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { EmptyState } from '@/components/common/EmptyState';
+import { AppTextInput } from '@/components/common/form/AppTextInput';
+import { RadioGroup } from '@/components/common/RadioGroup';
+import { LIMITS } from '@/domain/limits';
+import { useLanguage } from '@/hooks/useLanguage';
+import { searchTowns } from '@/utils/towns/searchTowns';
+import type { Town } from '@/utils/towns/towns';
+
+const MAX_RESULTS = 20;
+
+interface TownSheetProps {
+  title: string;
+  isVisible: boolean;
+  selectedTown: Town | undefined;
+  onSelect: (town: Town) => void;
+  onClose: () => void;
+}
+
+export function TownSheet({
+  title,
+  isVisible,
+  selectedTown,
+  onSelect,
+  onClose,
+}: TownSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [query, setQuery] = useState('');
+  const options = searchTowns(query)
+    .slice(0, MAX_RESULTS)
+    .map((town) => ({ value: town, label: town.names[language] }));
+
+  function closeSheet(): void {
+    setQuery('');
+    onClose();
+  }
+
+  function selectTown(town: Town): void {
+    closeSheet();
+    onSelect(town);
+  }
+
+  return (
+    <BottomSheet isFullHeight isVisible={isVisible} title={title} onClose={closeSheet}>
+      <AppTextInput
+        isLabelHidden
+        label={t('board.towns.search')}
+        placeholder={t('board.towns.search')}
+        icon="search-outline"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={LIMITS.nameLength}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {options.length > 0 ? (
+        <RadioGroup label={title} options={options} value={selectedTown} onChange={selectTown} />
+      ) : (
+        <EmptyState
+          icon={{ name: 'location-outline', color: 'gray' }}
+          title={t('board.towns.noMatch')}
+          message={t('board.towns.noMatchHint')}
+        />
+      )}
+      <AppText variant="detail" isCentered>
+        {t('board.towns.credit')}
+      </AppText>
+    </BottomSheet>
+  );
+}
