@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { Language } from '@/domain/records/fields';
 import type { ApiClient } from './api/apiClient';
 import type {
@@ -26,7 +26,13 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export interface RichTextEditorHandle {
+  /** Inserts `text` at the caret. */
+  insertText(text: string): void;
+}
+
 export interface RichTextEditorProps {
+  ref?: Ref<RichTextEditorHandle>;
   label: string;
   initialHtml: string;
   /** The language of the text being edited, which sets its direction. */

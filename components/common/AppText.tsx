@@ -8,12 +8,15 @@ interface AppTextProps extends TextProps {
   /** Defaults to `mutedText` for the `detail` and `caption` variants, and to `text` otherwise. */
   color?: 'text' | 'mutedText' | 'accent' | 'accentText' | 'errorText' | 'onFill';
   isCentered?: boolean;
+  /** For text that a person typed, whose language may differ from the app's. */
+  hasOwnDirection?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   color,
   isCentered,
+  hasOwnDirection,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
@@ -25,7 +28,8 @@ export function AppText({
       style={[
         styles.base,
         styles[variant],
-        { color: colors[color ?? defaultColor], writingDirection: direction },
+        { color: colors[color ?? defaultColor] },
+        !hasOwnDirection && { writingDirection: direction },
         isCentered && styles.centered,
         style,
       ]}

@@ -13,7 +13,7 @@ export function RadioGroup<Value>({
     <View role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <ChoiceRow
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           label={option.label}
           description={option.description}

@@ -49,6 +49,7 @@ export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactNode {
             role="heading"
             variant="title"
             numberOfLines={1}
+            hasOwnDirection
             maxFontSizeMultiplier={1.4}
             style={styles.title}
           >
@@ -72,6 +73,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   titleSlot: { flex: 1, alignItems: 'center' },
-  title: { maxWidth: '100%', writingDirection: 'auto' },
+  title: { maxWidth: '100%' },
   actionSlot: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
 });

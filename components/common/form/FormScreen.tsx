@@ -21,6 +21,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends Pick<
   submitIcon?: IconName;
   /** True while another action that closes the screen, such as a delete, is pending. */
   isClosing?: boolean;
+  /** True when the form stores its own draft, so that leaving loses nothing. */
+  keepsDraft?: boolean;
 }
 
 export function FormScreen<Values extends FieldValues, Output>({
@@ -29,6 +31,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitLabel,
   submitIcon = 'checkmark',
   isClosing,
+  keepsDraft,
   children,
   ...screenProps
 }: FormScreenProps<Values, Output>): ReactNode {
@@ -63,7 +66,9 @@ export function FormScreen<Values extends FieldValues, Output>({
   return (
     <Screen {...screenProps} footer={footer}>
       {children}
-      <DiscardGuard hasUnsavedChanges={isDirty && !submission.isPending && !isClosing} />
+      <DiscardGuard
+        hasUnsavedChanges={isDirty && !submission.isPending && !isClosing && !keepsDraft}
+      />
     </Screen>
   );
 }
