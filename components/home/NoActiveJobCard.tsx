@@ -50,7 +50,7 @@ export function NoActiveJobCard({ hasEndedJob }: { hasEndedJob: boolean }): Reac
 
 function FirstRunSteps(): ReactNode {
   const { t } = useTranslation();
-  const { displayName: name } = useUser();
+  const { name } = useUser();
   return (
     <>
       <View>
