@@ -1,1 +1,81 @@
-export const payslip = {};
+export const payslip = {
+  title: 'Payslip simulation',
+  fractionalDays: '{{days}} days',
+  labels: {
+    base: 'Base pay',
+    overtime: 'Overtime',
+    restDay: 'Rest day',
+    night: 'Night',
+    travel: 'Travel',
+    vacation: 'Vacation pay',
+    sick: 'Sick pay',
+  },
+  labelsWithPct: {
+    overtime: 'Overtime {{pct}}%',
+    restDay: 'Rest day +{{pct}}%',
+    night: 'Night +{{pct}}%',
+  },
+  absent: {
+    base: 'No shifts this month',
+    overtime: 'No overtime hours',
+    restDay: 'No rest-day hours',
+    night: 'No night hours',
+    travel: 'No travel pay',
+  },
+  working: {
+    noExtra: '{{hours}}, with no extra pay',
+    uncoveredDays: 'Unpaid, past your balance: {{days}}',
+    dayValue: 'A day is worth {{pay}} ÷ {{days}} ({{from}} to {{to}})',
+    noShifts: 'No logged shifts to work out an average from',
+    fewShifts: 'The value of a day rests on only a few shifts, so it is rough.',
+  },
+  openArticle: 'Opens an article about this right',
+  gross: 'Gross total',
+  vacationBalance: 'Vacation balance',
+  sickBalance: 'Sick balance',
+  balancesAsOf: 'Balances on {{date}}.',
+  restWindow: 'Rest day: {{eve}} {{from}} to {{day}} {{until}}.',
+  warnings: {
+    belowMinimum:
+      'Your wage of {{hourlyWage}} is below the minimum for your age. We used the minimum, {{minimumWage}} an hour.',
+    overlap_one: '1 shift overlaps another and is left out until you fix it.',
+    overlap_other: '{{count}} shifts overlap others and are left out until you fix them.',
+  },
+  ratesUnavailable: {
+    title: 'Rates unavailable',
+    message:
+      "We don't have the legal rates for {{date}}, so we can't work out a total. Your hours are safe. Check your connection, or ask us for help.",
+  },
+  paid: {
+    label: 'Gross amount on your real payslip',
+    hint: 'Gross is the total before anything is taken off.',
+    short: 'You may be {{amount}} short',
+    over: 'You were paid {{amount}} more than our estimate',
+    equal: 'Your pay matches our estimate',
+    settled: 'You marked this month as paid in full',
+    madeUpLater: 'They made it up later',
+    paidInFull: 'Paid in full',
+    nothingOwed: 'Nothing is owed for this month.',
+    messageEmployer: 'Message your employer',
+    messageEmployerHint: 'A polite draft that you edit and send',
+    helpBody:
+      'In {{month}} I worked {{hours}} at {{employer}}. Shiftworth estimates {{gross}} gross, and I was paid {{paid}}. That is {{shortfall}} less.',
+  },
+  history: {
+    title: 'Pay history',
+    emptyTitle: 'No pay to compare yet',
+    emptyMessage: 'Log a shift, and each month will show up here next to what you were paid.',
+    totalShort: 'Total short',
+    unchecked_one: "1 month isn't checked yet. Open it and enter what you were paid.",
+    unchecked_other: "{{count}} months aren't checked yet. Open one and enter what you were paid.",
+    chart:
+      'Bar chart of the estimate and the paid amount for each month. The list below has the figures.',
+    estimate: 'Estimate',
+    paid: 'Paid',
+    estimateAmount: 'Estimate {{amount}}',
+    paidAmount: 'Paid {{amount}}',
+    short: '{{amount}} short',
+    notChecked: 'Not checked',
+    inProgress: 'This month',
+  },
+};

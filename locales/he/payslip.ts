@@ -1,4 +1,85 @@
 import type { payslip as english } from '../en/payslip';
 import type { HebrewTranslation } from '../translation';
 
-export const payslip: HebrewTranslation<typeof english> = {};
+export const payslip: HebrewTranslation<typeof english> = {
+  title: 'הדמיית תלוש',
+  fractionalDays: '{{days}} ימים',
+  labels: {
+    base: 'שכר בסיס',
+    overtime: 'שעות נוספות',
+    restDay: 'יום מנוחה',
+    night: 'לילה',
+    travel: 'נסיעות',
+    vacation: 'דמי חופשה',
+    sick: 'דמי מחלה',
+  },
+  labelsWithPct: {
+    overtime: 'שעות נוספות {{pct}}%',
+    restDay: 'תוספת יום מנוחה {{pct}}%',
+    night: 'תוספת לילה {{pct}}%',
+  },
+  absent: {
+    base: 'אין משמרות בחודש הזה',
+    overtime: 'אין שעות נוספות',
+    restDay: 'אין שעות ביום המנוחה',
+    night: 'אין שעות לילה',
+    travel: 'אין דמי נסיעות',
+  },
+  working: {
+    noExtra: '{{hours}}, בלי תוספת תשלום',
+    uncoveredDays: 'ללא תשלום, מעבר ליתרה שלך: {{days}}',
+    dayValue: 'שווי יום: {{pay}} חלקי {{days}} ({{from}} עד {{to}})',
+    noShifts: 'אין משמרות רשומות שאפשר לחשב מהן ממוצע',
+    fewShifts: 'שווי היום מבוסס על מעט משמרות, ולכן זו הערכה גסה.',
+  },
+  openArticle: 'פתיחת הסבר על הזכות הזו',
+  gross: 'סך הכול ברוטו',
+  vacationBalance: 'יתרת חופשה',
+  sickBalance: 'יתרת מחלה',
+  balancesAsOf: 'היתרות נכונות ל־{{date}}.',
+  restWindow: 'יום המנוחה: מיום {{eve}} ב־{{from}} עד יום {{day}} ב־{{until}}.',
+  warnings: {
+    belowMinimum:
+      'השכר שלך, {{hourlyWage}}, נמוך משכר המינימום לגילך. חישבנו לפי המינימום: {{minimumWage}} לשעה.',
+    overlap_one: 'משמרת אחת חופפת למשמרת אחרת, והיא לא תיספר עד לתיקון.',
+    overlap_two: 'שתי משמרות חופפות למשמרות אחרות, והן לא ייספרו עד לתיקון.',
+    overlap_other: '{{count}} משמרות חופפות למשמרות אחרות, והן לא ייספרו עד לתיקון.',
+  },
+  ratesUnavailable: {
+    title: 'התעריפים לא זמינים',
+    message:
+      'אין לנו את התעריפים שבחוק ל־{{date}}, ולכן אי אפשר לחשב סכום. השעות שלך שמורות. כדאי לבדוק את החיבור או לפנות אלינו.',
+  },
+  paid: {
+    label: 'סכום הברוטו בתלוש האמיתי שלך',
+    hint: 'ברוטו הוא הסכום לפני כל הניכויים.',
+    short: 'ייתכן שחסרים לך {{amount}}',
+    over: 'קיבלת {{amount}} יותר מההערכה שלנו',
+    equal: 'השכר שקיבלת תואם להערכה שלנו',
+    settled: 'סימנת שהחודש הזה שולם במלואו',
+    madeUpLater: 'השלימו לי אחר כך',
+    paidInFull: 'שולם במלואו',
+    nothingOwed: 'לא חייבים לי כלום על החודש הזה.',
+    messageEmployer: 'הודעה למעסיק',
+    messageEmployerHint: 'נוסח מנומס שאפשר לערוך ולשלוח',
+    helpBody:
+      'ב{{month}} עבדתי {{hours}} אצל {{employer}}. לפי ההערכה באפליקציה מגיעים לי {{gross}} ברוטו, וקיבלתי {{paid}}. חסרים {{shortfall}}.',
+  },
+  history: {
+    title: 'היסטוריית שכר',
+    emptyTitle: 'עוד אין שכר להשוות',
+    emptyMessage: 'אחרי רישום משמרת, כל חודש יופיע כאן לצד הסכום שקיבלת.',
+    totalShort: 'סך הכול חסר',
+    unchecked_one: 'חודש אחד עוד לא נבדק. אפשר לפתוח אותו ולהזין כמה קיבלת.',
+    unchecked_two: 'חודשיים עוד לא נבדקו. אפשר לפתוח חודש ולהזין כמה קיבלת.',
+    unchecked_other: '{{count}} חודשים עוד לא נבדקו. אפשר לפתוח חודש ולהזין כמה קיבלת.',
+    chart: 'תרשים עמודות של ההערכה והסכום ששולם בכל חודש. המספרים מופיעים ברשימה שמתחת.',
+    estimate: 'הערכה',
+    paid: 'שולם',
+    estimateAmount: 'הערכה {{amount}}',
+    paidAmount: 'שולם {{amount}}',
+    short: 'חסרים {{amount}}',
+    notChecked: 'לא נבדק',
+    inProgress: 'החודש',
+  },
+};

@@ -1,0 +1,53 @@
+import type { TFunction } from 'i18next';
+import type { ArticleTopic } from '@/domain/records/article';
+import type { Average, TravelPart } from '@/domain/records/settlement';
+import type { Formatter } from '../formatter';
+
+/** A payslip or settlement line in words, for screens and exports alike. */
+export interface PayRow {
+  key: string;
+  label: string;
+  working: string[];
+  amount: number;
+  topic?: ArticleTopic;
+}
+
+export function describeProduct(...factors: string[]): string {
+  return factors.join(' × ');
+}
+
+/** Plural forms apply only to whole counts: Hebrew would print 0.5 and −1 as "one day". */
+export function describeDays(days: number, t: TFunction, formatter: Formatter): string {
+  return Number.isInteger(days) && days >= 0
+    ? t('common.days', { count: days })
+    : t('payslip.fractionalDays', { days: formatter.formatNumber(days) });
+}
+
+export function describeHours(minutes: number, t: TFunction, formatter: Formatter): string {
+  return t('common.hoursShort', { hours: formatter.formatDuration(minutes) });
+}
+
+export function describeDailyPay(
+  { days, perDay }: TravelPart,
+  t: TFunction,
+  formatter: Formatter,
+): string {
+  return describeProduct(describeDays(days, t, formatter), formatter.formatMoney(perDay));
+}
+
+export function describeAverage(
+  key: 'payslip.working.dayValue' | 'settlement.working.monthlyPay',
+  { window }: Average,
+  t: TFunction,
+  formatter: Formatter,
+): string {
+  if (!window) {
+    return t('payslip.working.noShifts');
+  }
+  return t(key, {
+    pay: formatter.formatMoney(window.pay),
+    days: describeDays(window.days, t, formatter),
+    from: formatter.formatDate(window.from),
+    to: formatter.formatDate(window.to),
+  });
+}
