@@ -21,7 +21,7 @@ import {
   runningClockSchema,
   type StoredRecords,
 } from './storedRecords';
-import { createWriteStamp, type StampSource } from './writeStamp';
+import { clampCreatedAt, createWriteStamp, type StampSource } from './writeStamp';
 
 const contentSchemas = {
   workplaces: workplaceContentSchema,
@@ -82,7 +82,7 @@ export function buildRow(
   if (parentId && !records.rows.workplaces.some(({ id }) => id === parentId)) {
     throw new AppError('invalid_request');
   }
-  return row;
+  return clampCreatedAt(row);
 }
 
 function countLiveRows(records: StoredRecords, kind: RecordKind): number {

@@ -14,8 +14,9 @@ import {
   type RecordContent,
   type RecordDraft,
 } from './localEdits';
+import { selectJobLog } from './recordsSlice';
 import type { StoredRecords } from './storedRecords';
-import type { StampSource } from './writeStamp';
+import { LOWEST_STAMP_TIME, type StampSource } from './writeStamp';
 
 // Each thunk resolves once storage has the edit. It rejects with `storage_failed`, `quota` or
 // `invalid_request`, and has then changed nothing.
@@ -72,6 +73,27 @@ export function saveRecords<Kind extends RecordKind>(
 ): AppThunk<Promise<LiveRecord<Kind>[]>> {
   const drafts = contents.map((content) => ({ content }));
   return saveDrafts(kind, drafts);
+}
+
+/**
+ * Creates the job `id` unless it exists. It gets the lowest possible stamp, so a phone that has not
+ * synced cannot overwrite what another phone has since made of the same job.
+ */
+export function createWorkplaceIfAbsent(
+  content: RecordContent<'workplaces'>,
+  id: string,
+): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      commitEdit((records, { createUuid }) => {
+        if (selectJobLog(getState(), id)) {
+          return records;
+        }
+        const stampSource = { serverTime: LOWEST_STAMP_TIME, createUuid };
+        const row = buildRow(records, 'workplaces', { content, id }, stampSource);
+        return applySave(records, 'workplaces', [row]);
+      }, LIMITS.recordBytesPerUser),
+    );
 }
 
 /** Undoes the deletion of `record`, keeping its id and `createdAt`. */

@@ -11,15 +11,28 @@ import {
   type TaggedRecord,
   upsertRows,
 } from '../records/storedRecords';
-import { createWriteStamp, type StampSource } from '../records/writeStamp';
+import {
+  clampCreatedAt,
+  createWriteStamp,
+  LOWEST_STAMP_TIME,
+  type StampSource,
+} from '../records/writeStamp';
 
 const MAX_LOST_EDITS = 50;
 
 export type ReadResponse = EndpointResponse<typeof syncEndpoint>;
 
-/** Rows come from one schema, so equal content has equal key order. */
+/** Local and received rows are parsed by one schema, so their keys have the same order. */
 function serializeContent(row: SyncedRecord): string {
   return row.deleted ? '' : JSON.stringify({ ...row, updatedAt: null, writeId: null });
+}
+
+function addLostEdit(lostEdits: TaggedRecord[], edit: TaggedRecord): TaggedRecord[] {
+  if (Date.parse(edit.record.updatedAt) === LOWEST_STAMP_TIME) {
+    return lostEdits;
+  }
+  const otherEdits = lostEdits.filter(({ record }) => record.id !== edit.record.id);
+  return [...otherEdits, edit].slice(-MAX_LOST_EDITS);
 }
 
 /**
@@ -36,7 +49,7 @@ function mergeServerRows(
   }
   const localRows = indexById(getRows(records, kind));
   const queue = { ...records.queue };
-  const newerRows: SyncedRecord[] = [];
+  const changedRows: SyncedRecord[] = [];
   let { lostEdits } = records;
 
   for (const serverRow of serverRows) {
@@ -44,33 +57,18 @@ function mergeServerRows(
     if (localRow && isNewerWrite(localRow, serverRow)) {
       continue;
     }
+    const isSameWrite = localRow?.writeId === serverRow.writeId;
+    const isSameContent = localRow && serializeContent(localRow) === serializeContent(serverRow);
     // An acknowledged row is not replaced, so that what screens memoize on it stays valid.
-    if (localRow?.writeId !== serverRow.writeId) {
-      newerRows.push(serverRow);
-      const isQueuedEdit = localRow && queue[localRow.id];
-      if (isQueuedEdit && serializeContent(localRow) !== serializeContent(serverRow)) {
-        const otherEdits = lostEdits.filter(({ record }) => record.id !== localRow.id);
-        lostEdits = [...otherEdits, { kind, record: localRow } as TaggedRecord].slice(
-          -MAX_LOST_EDITS,
-        );
-      }
+    if (!isSameWrite || !isSameContent) {
+      changedRows.push(serverRow);
+    }
+    if (localRow && queue[localRow.id] && !isSameWrite && !isSameContent) {
+      lostEdits = addLostEdit(lostEdits, { kind, record: localRow } as TaggedRecord);
     }
     delete queue[serverRow.id];
   }
-  return upsertRows({ ...records, queue, lostEdits }, kind, newerRows);
-}
-
-/** A `createdAt` from the same fast clock is in the future too, so it is lowered to the new stamp. */
-function restampRow(
-  row: SyncedRecord,
-  serverRow: SyncedRecord | undefined,
-  stampSource: StampSource,
-): SyncedRecord {
-  const stamp = createWriteStamp(stampSource, serverRow);
-  if ('createdAt' in row && row.createdAt && row.createdAt > stamp.updatedAt) {
-    return { ...row, ...stamp, createdAt: stamp.updatedAt };
-  }
-  return { ...row, ...stamp };
+  return upsertRows({ ...records, queue, lostEdits }, kind, changedRows);
 }
 
 export function mergeWriteResults(
@@ -95,7 +93,7 @@ export function mergeWriteResults(
     }
     const parentId = getParentId(row);
     if (result.refused === 'clock_ahead') {
-      restampedRows.push(restampRow(row, result.row, stampSource));
+      restampedRows.push(clampCreatedAt({ ...row, ...createWriteStamp(stampSource, result.row) }));
     } else if (result.refused === 'parent_missing' && parentId && queue[parentId] === 'waiting') {
       queue[row.id] = 'waiting';
     } else {
