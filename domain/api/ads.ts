@@ -28,6 +28,8 @@ export const staffAdEndpoints = {
     summary: 'Search ads of any status by title, employer or town, newest first',
     query: pageQuerySchema.extend({
       search: nameSchema.optional(),
+      /** The town key that `search` names in another language. Ads in that town also match. */
+      searchCity: nameSchema.optional(),
       status: z.enum(AD_STATUSES).optional(),
     }),
     response: createPageSchema(jobAdSchema),

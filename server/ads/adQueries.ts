@@ -69,23 +69,24 @@ export async function listLiveAds(db: Executor, query: BoardQuery): Promise<JobA
   return ads.filter((ad) => isPointWithinRadius(ad, center, radiusMeters));
 }
 
-function filterByText(search: string): SQL | undefined {
+function filterByText(search: string, searchCity: string | undefined): SQL | undefined {
   const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
   return or(
     ...[jobAds.title, jobAds.employer, jobAds.city].map((column) => ilike(column, pattern)),
+    searchCity ? eq(jobAds.city, searchCity) : undefined,
   );
 }
 
 export async function searchAds(
   db: Executor,
-  { search, status, cursor }: SearchQuery,
+  { search, searchCity, status, cursor }: SearchQuery,
 ): Promise<Page<JobAd>> {
   const rows = await db
     .select({ ad: adColumns, createdAt: createdAtColumn })
     .from(jobAds)
     .where(
       and(
-        search ? filterByText(search) : undefined,
+        search ? filterByText(search, searchCity) : undefined,
         status && eq(jobAds.status, status),
         filterAfterCursor(createdAtColumn, jobAds.id, cursor),
       ),

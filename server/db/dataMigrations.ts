@@ -1,5 +1,11 @@
+import { LANGUAGES } from '@/domain/records/fields';
 import { rateTableSchema } from '@/domain/records/rateTable';
+import { sanitizeArticle } from '@/server/library/sanitizeArticle';
+import { articles } from '@/server/library/tables';
+import { insertQuestions } from '@/server/questions/questionQueries';
 import { rateTables } from '@/server/rates/tables';
+import { STARTER_ARTICLES } from '@/server/starter/articles';
+import { STARTER_QUESTIONS } from '@/server/starter/questions';
 import starterRateTables from '@/server/starter/rate-tables.json';
 import { syncState } from '@/server/sync/tables';
 import type { Executor } from './database';
@@ -15,6 +21,16 @@ const DATA_MIGRATIONS: Record<string, (transaction: Executor) => Promise<unknown
     transaction
       .insert(rateTables)
       .values(starterRateTables.map((table) => ({ data: rateTableSchema.parse(table) })))
+      .onConflictDoNothing(),
+  'starter-questions': async (transaction) => {
+    for (const language of LANGUAGES) {
+      await insertQuestions(transaction, language, STARTER_QUESTIONS[language]);
+    }
+  },
+  'starter-articles': (transaction) =>
+    transaction
+      .insert(articles)
+      .values(STARTER_ARTICLES.map(sanitizeArticle))
       .onConflictDoNothing(),
 };
 

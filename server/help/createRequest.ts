@@ -48,6 +48,13 @@ export async function createRequest(
         set: values,
         setWhere: eq(helpRequests.updatedAt, helpRequests.createdAt),
       });
+    if (!values.shareData) {
+      // A retry that withdraws consent always takes effect.
+      await transaction
+        .update(helpRequests)
+        .set({ shareData: false })
+        .where(eq(helpRequests.id, id));
+    }
   });
   return id;
 }
