@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AlertKind } from '@/domain/alerts/rightsAlert';
 import type { ArticleTopic } from '@/domain/records/article';
 import type { HelpTopic } from '@/domain/records/helpRequest';
 
@@ -32,7 +33,7 @@ export type RootStackParamList = {
   ShiftForm: JobParams & { shiftId?: string; date?: string };
   LeaveForm: JobParams & { leaveId?: string; date?: string };
   CatchUp: JobParams;
-  RightsAlerts: undefined;
+  RightsAlerts: { kind: AlertKind };
 
   Payslip: JobParams & { month?: string; focusPaidAmount?: boolean };
   PayHistory: JobParams;
