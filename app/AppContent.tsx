@@ -12,7 +12,7 @@ import { PreferencesProvider } from './PreferencesProvider';
 
 /** Renders nothing behind the splash screen until the stored data has been read. */
 export function AppContent(): ReactNode {
-  const { crashReporter } = useServices();
+  const { crashReporter, shareSheet } = useServices();
   const dispatch = useAppDispatch();
   const loadStatus = useAppSelector(selectLoadStatus);
   const userId = useAppSelector((state) => selectUser(state)?.id);
@@ -22,6 +22,13 @@ export function AppContent(): ReactNode {
       SplashScreen.hide();
     }
   }, [loadStatus]);
+
+  // Exported files must not outlive the session on a shared phone.
+  useEffect(() => {
+    if (loadStatus === 'ready' && userId === undefined) {
+      shareSheet.deleteSharedFiles().catch(crashReporter.reportError);
+    }
+  }, [loadStatus, userId, shareSheet, crashReporter]);
 
   if (loadStatus === 'loading') {
     return null;

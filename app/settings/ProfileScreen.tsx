@@ -4,6 +4,7 @@ import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { DownloadDataRow } from '@/components/evidence/DownloadDataRow';
 import { PreferencesCard } from '@/components/profile/PreferencesCard';
 import { ProfileSummary } from '@/components/profile/ProfileSummary';
 import { useAccountActions } from '@/components/profile/useAccountActions';
@@ -55,6 +56,7 @@ export function ProfileScreen(): ReactNode {
 
       <SectionTitle variant="caption" title={t('profile.groups.data')} />
       <ListCard>
+        <DownloadDataRow />
         {accountActions.items.map((item) => (
           <ListRow key={item.title} {...item} />
         ))}

@@ -12,6 +12,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Column } from '@/components/common/Layout';
 import { Touchable } from '@/components/common/Touchable';
 import { Wordmark } from '@/components/common/Wordmark';
+import { UnreadHelpBadge } from '@/components/help/UnreadHelpBadge';
 import type { DrawerParamList } from '@/constants/routes';
 import { useAppTheme } from '@/context/AppThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -56,6 +57,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
                 >
                   {t(`common.destinations.${name}`)}
                 </AppText>
+                {name === 'Help' && <UnreadHelpBadge />}
               </Touchable>
             );
           })}

@@ -7,13 +7,16 @@ import { findMinimumWage } from '@/domain/rates';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useUser } from '@/hooks/useUser';
 import { selectRateTables } from '@/store/caches/cachesSlice';
+import { getTownName } from '@/utils/towns/towns';
 
 export function ProfileSummary(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { name, birthDate, city } = useUser();
+  const language = useLanguage();
   const today = useToday();
   const rateTables = useAppSelector(selectRateTables);
 
@@ -24,7 +27,7 @@ export function ProfileSummary(): ReactNode {
     const age = t('profile.age', { age: getAge(birthDate, today) });
     const minimumWage = findMinimumWage(rateTables, birthDate, today);
     return [
-      city ? `${age} · ${city}` : age,
+      city ? `${age} · ${getTownName(city, language)}` : age,
       minimumWage ? t('profile.minimumWage', { wage: formatMoney(minimumWage) }) : '',
     ];
   }

@@ -7,6 +7,7 @@ import { DateTimeField } from '@/components/common/form/DateTimeField';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { MultiChoiceField } from '@/components/common/form/MultiChoiceField';
 import { TextField } from '@/components/common/form/TextField';
+import { TownField } from '@/components/towns/TownField';
 import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
 import { addMonths } from '@/domain/calendar';
@@ -101,7 +102,7 @@ export function TeenProfileForm({ onSaved, ...screenProps }: TeenProfileFormProp
         maximumDate={today}
         initialPickerValue={addMonths(today, -12 * INITIAL_PICKER_AGE)}
       />
-      <TextField control={control} name="city" label={t('profile.fields.city')} />
+      <TownField control={control} name="city" label={t('profile.fields.city')} />
       <MultiChoiceField
         control={control}
         name="prefTypes"

@@ -1,4 +1,70 @@
 import type { help as english } from '../en/help';
 import type { HebrewTranslation } from '../translation';
 
-export const help: HebrewTranslation<typeof english> = {};
+export const help: HebrewTranslation<typeof english> = {
+  topics: {
+    pay: 'שכר',
+    hours: 'שעות והפסקות',
+    leave: 'חופשה או מחלה',
+    endOfWork: 'סיום עבודה',
+    safety: 'בטיחות או הטרדה',
+    other: 'משהו אחר',
+  },
+  statuses: { open: 'פתוחה', in_progress: 'בטיפול', closed: 'סגורה' },
+  empty: {
+    title: 'משהו לא בסדר בעבודה?',
+    message: 'אפשר לספר לנו מה קרה, והצוות שלנו יענה כאן. המעסיק לא רואה את הפנייה.',
+  },
+  newRequest: 'פנייה חדשה',
+  continueDraft: 'להמשיך את הטיוטה',
+  newMessage: 'הודעה חדשה',
+  threadTitle: 'פנייה לעזרה',
+  you: 'אני',
+  unnamedStaff: 'צוות Shiftworth',
+  unnamedTeen: 'הפונה',
+  reply: 'כתיבת תשובה',
+  sendReply: 'שליחת התשובה',
+  closedNotice: 'הפנייה סגורה, והצוות לא יכול לראות דרכה את נתוני העבודה שלך.',
+  consent: 'לשתף את נתוני העבודה הזו עם הצוות',
+  consentGiven:
+    'הצוות רואה את המשמרות והשכר בעבודה הזו ואת תאריך הלידה שלך. הסרת הסימון מפסיקה את השיתוף.',
+  consentNotGiven: 'סימון כאן יאפשר לצוות לראות את המשמרות והשכר בעבודה הזו ואת תאריך הלידה שלך.',
+  form: {
+    title: 'פנייה לעזרה',
+    topic: 'נושא',
+    job: 'עבודה קשורה (לא חובה)',
+    noJob: 'לא עבודה מסוימת',
+    body: 'מה קרה?',
+    visibility:
+      'הצוות שלנו יראה את מה שכתבת כאן, את השם שלך ואת הטלפון או האימייל. המעסיק לא רואה כלום.',
+    consentHint:
+      'הצוות יראה את המשמרות, ההערות, התלושים וגמר החשבון של העבודה הזו ואת תאריך הלידה שלך, עד להפסקת השיתוף או לסגירת הפנייה.',
+    emergency: 'בסכנה מיידית מתקשרים למשטרה (100) או למד״א (101).',
+    offline: 'אין חיבור לרשת. הטיוטה שמורה בטלפון, ואפשר לנסות שוב אחר כך.',
+    send: 'שליחת הפנייה',
+    sent: 'הפנייה נשלחה. נודיע לך כשנענה.',
+  },
+  inbox: {
+    title: 'תיבת הפניות',
+    status: 'מצב',
+    all: 'הכול',
+    assignee: 'שיוך',
+    anyAssignee: 'כל שיוך',
+    unassigned: 'ללא שיוך',
+    assignedTo: 'בטיפול של {{name}}',
+    me: 'אני',
+    empty: 'אין כאן פניות',
+    emptyHint: 'פניות חדשות מופיעות מעצמן. אפשר לנסות מצב או שיוך אחר.',
+    contact: 'פרטי הקשר של הפונה',
+    close: 'סגירת הפנייה',
+    closeQuestion: 'לסגור את הפנייה?',
+    closeMessage: 'לא יהיה אפשר להשיב לפנייה, ושיתוף נתוני העבודה יסתיים.',
+    reopen: 'פתיחה מחדש',
+  },
+  sharedJob: {
+    title: 'נתוני העבודה',
+    summary: 'משמרות, תלושים וגמר חשבון',
+    notShared: 'הנתונים לא שותפו',
+    tabs: { shifts: 'משמרות', payslip: 'תלוש', settlement: 'גמר חשבון' },
+  },
+};

@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Screen, type ScreenProps } from '../Screen';
+import { TextButton } from '../TextButton';
 import { DiscardGuard } from './DiscardGuard';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends Pick<
@@ -19,6 +20,8 @@ interface FormScreenProps<Values extends FieldValues, Output> extends Pick<
   onSubmit: (values: Output) => Promise<void>;
   submitLabel?: string;
   submitIcon?: IconName;
+  /** A second way to submit the same values, such as saving a draft. */
+  secondarySubmit?: { label: string; onSubmit: (values: Output) => Promise<void> };
   /** True while another action that closes the screen, such as a delete, is pending. */
   isClosing?: boolean;
   /** True when the form stores its own draft, so that leaving loses nothing. */
@@ -30,6 +33,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSubmit,
   submitLabel,
   submitIcon = 'checkmark',
+  secondarySubmit,
   isClosing,
   keepsDraft,
   children,
@@ -39,9 +43,9 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { isDirty, errors } = useFormState({ control: form.control });
   const [submitError, setSubmitError] = useState<string | null>(null);
 
-  const submission = useAsyncAction(async () => {
+  const submission = useAsyncAction(async (submitValues: typeof onSubmit) => {
     setSubmitError(null);
-    await form.handleSubmit(onSubmit, () =>
+    await form.handleSubmit(submitValues, () =>
       AccessibilityInfo.announceForAccessibility(t('common.fixFields')),
     )();
   }, setSubmitError);
@@ -58,8 +62,15 @@ export function FormScreen<Values extends FieldValues, Output>({
         label={submitLabel ?? t('common.save')}
         icon={submitIcon}
         isPending={submission.isPending}
-        onPress={submission.run}
+        onPress={() => submission.run(onSubmit)}
       />
+      {secondarySubmit && (
+        <TextButton
+          label={secondarySubmit.label}
+          disabled={submission.isPending}
+          onPress={() => submission.run(secondarySubmit.onSubmit)}
+        />
+      )}
     </>
   );
 
