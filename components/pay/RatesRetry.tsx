@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LoadingState } from '@/components/common/LoadingState';
 import { TextButton } from '@/components/common/TextButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { refreshRateTables } from '@/store/caches/cacheThunks';
+import { useCacheRefresh } from '@/hooks/useCacheRefresh';
 import { RatesUnavailable } from './RatesUnavailable';
 
 /** "Rates unavailable" for the user's own job: it can fetch the tables again or open Help. */
@@ -17,11 +15,10 @@ export function RatesRetry({
   date: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const refresh = useAsyncAction(() => dispatch(refreshRateTables()));
+  const { hasLoaded, error, refresh } = useCacheRefresh('rateTables');
 
-  if (refresh.isPending) {
+  if (refresh.isPending || (!hasLoaded && !error)) {
     return <LoadingState />;
   }
   return (

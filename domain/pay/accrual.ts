@@ -1,7 +1,8 @@
+import { fromDayNumber } from '../calendar';
 import type { LeaveKind } from '../records/leave';
 import type { RateTable } from '../records/rateTable';
 import { multiplyDecimals, subtractDecimals } from './decimals';
-import { type LeaveRun, toDate } from './leaveRuns';
+import type { LeaveRun } from './leaveRuns';
 import { requireRateTable } from './payResult';
 import { accrueYearlyDays, countMonths } from './seniority';
 
@@ -33,7 +34,8 @@ export function getAccruedDays(input: AccrualInput, date: string): Record<LeaveK
 export function coverLeaveRuns(input: AccrualInput, runs: readonly LeaveRun[]): CoveredLeaveRun[] {
   const usedDays = { vacation: 0, sick: 0 };
   return runs.map(({ kind, firstDay, lastDay }) => {
-    const availableDays = Math.floor(getAccruedDays(input, toDate(lastDay))[kind]) - usedDays[kind];
+    const availableDays =
+      Math.floor(getAccruedDays(input, fromDayNumber(lastDay))[kind]) - usedDays[kind];
     const coveredDays = Math.max(0, Math.min(availableDays, lastDay - firstDay + 1));
     usedDays[kind] += coveredDays;
     return { kind, firstDay, lastDay, coveredDays };

@@ -1,10 +1,10 @@
-import { toDayNumber } from '../calendar';
+import { fromDayNumber, toDayNumber } from '../calendar';
 import { LEAVE_KINDS, type LeaveKind } from '../records/leave';
 import type { Average } from '../records/settlement';
 import type { CoveredLeaveRun } from './accrual';
 import { getDayValue } from './averages';
 import { fromHundredths, sumBy, toHundredths } from './decimals';
-import { countRunDays, toDate } from './leaveRuns';
+import { countRunDays } from './leaveRuns';
 import type { PayLedger } from './ledger';
 import { requireRateTable } from './payResult';
 
@@ -29,7 +29,7 @@ function getLeavePart(
   lastDay: number,
 ): LeavePart {
   // A leave's first day is never worked, so its day value equals that of the day before.
-  const firstDate = toDate(run.firstDay);
+  const firstDate = fromDayNumber(run.firstDay);
   const table = requireRateTable(ledger.rateTables, firstDate);
   const pctByDay = run.kind === 'sick' ? table.sickPayPctByDay : [100];
   const coveredPcts: number[] = [];

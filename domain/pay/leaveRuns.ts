@@ -1,4 +1,4 @@
-import { addDays, MINUTES_PER_DAY, toDayNumber } from '../calendar';
+import { MINUTES_PER_DAY, toDayNumber } from '../calendar';
 import { LEAVE_KINDS, type LeaveKind } from '../records/leave';
 import type { Interval } from './overlaps';
 import type { LeavePeriod } from './payLog';
@@ -8,10 +8,6 @@ export interface LeaveRun {
   kind: LeaveKind;
   firstDay: number;
   lastDay: number;
-}
-
-export function toDate(dayNumber: number): string {
-  return addDays('1970-01-01', dayNumber);
 }
 
 /** By start, the longer first, as for shifts. */

@@ -2,7 +2,7 @@ import { getMonthEnd, getMonthStart } from '../calendar';
 import { subtractDecimals, sumBy, sumDecimals } from './decimals';
 import { type LeaveLine, listLeaveLines } from './leavePay';
 import { listOverlappingShifts, type PayLedger } from './ledger';
-import type { PaidAnswer } from './payLog';
+import { NO_ANSWER, type PaidAnswer } from './payLog';
 import { type PricedShift, priceShifts } from './pricing';
 import { type HourlyLine, listHourlyLines, listTravelLines, type TravelLine } from './shiftLines';
 
@@ -27,8 +27,6 @@ export interface MonthPay extends PaidAnswer {
   shortfall: number;
   warnings: PayWarning[];
 }
-
-const NO_ANSWER: PaidAnswer = { actualPaid: null, paidInFull: false };
 
 function listWarnings(ledger: PayLedger, month: string, shifts: PricedShift[]): PayWarning[] {
   const warnings: PayWarning[] = [];

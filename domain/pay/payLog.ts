@@ -7,6 +7,8 @@ import type { LoggedShift } from './overlaps';
 export type LeavePeriod = Pick<LeaveContent, 'kind' | 'from' | 'to'>;
 export type PaidAnswer = Pick<MonthCheckContent, 'actualPaid' | 'paidInFull'>;
 
+export const NO_ANSWER: PaidAnswer = { actualPaid: null, paidInFull: false };
+
 /** The fields of a `JobLog` that affect pay. Records may be in any order. */
 export interface PayLog {
   workplace: Omit<WorkplaceContent, 'adId' | 'employer' | 'type' | 'status'>;

@@ -108,6 +108,7 @@ export const settlement = {
     helpBody:
       'My job at {{employer}} ended on {{endDate}} ({{ending}}). Shiftworth estimates that I may be owed {{total}}.',
     delete: 'Delete settlement',
+    deleteHint: 'Reopens the job',
     deleteTitle: 'Delete this settlement?',
     deleteMessage: 'The job becomes active again. Its shifts and paid amounts stay as they are.',
     deleteConfirm: 'Delete and reopen',

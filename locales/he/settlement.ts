@@ -111,6 +111,7 @@ export const settlement: HebrewTranslation<typeof english> = {
     helpBody:
       'העבודה שלי אצל {{employer}} הסתיימה ב־{{endDate}} ({{ending}}). לפי ההערכה באפליקציה ייתכן שמגיעים לי {{total}}.',
     delete: 'מחיקת גמר החשבון',
+    deleteHint: 'העבודה תיפתח מחדש',
     deleteTitle: 'למחוק את גמר החשבון?',
     deleteMessage: 'העבודה תחזור להיות פעילה. המשמרות והסכומים ששולמו יישארו כמו שהם.',
     deleteConfirm: 'למחוק ולפתוח מחדש',
