@@ -17,6 +17,8 @@ export interface Inbox {
   waitForMessage(recipient: string, timeoutMs?: number): Promise<CaughtMessage>;
   /** Like `waitForMessage`, but skips messages without a sign-in code and resolves to the code. */
   waitForCode(recipient: string, timeoutMs?: number): Promise<string>;
+  /** Makes later waits ignore the messages that `recipient` has received so far. */
+  markAllRead(recipient: string): void;
   addListener(listener: (message: CaughtMessage) => void): void;
 }
 
@@ -32,7 +34,7 @@ export function findCode(message: CaughtMessage): string | undefined {
 
 export function createInbox(): { inbox: Inbox; addMessage: (message: CaughtMessage) => void } {
   const messages: CaughtMessage[] = [];
-  const unreadMessages: CaughtMessage[] = [];
+  let unreadMessages: CaughtMessage[] = [];
   const emitter = new EventEmitter().setMaxListeners(0);
 
   function addMessage(message: CaughtMessage): void {
@@ -60,9 +62,13 @@ export function createInbox(): { inbox: Inbox; addMessage: (message: CaughtMessa
     return findCode(message) ?? waitForCode(recipient, timeoutMs);
   }
 
+  function markAllRead(recipient: string): void {
+    unreadMessages = unreadMessages.filter((message) => message.recipient !== recipient);
+  }
+
   function addListener(listener: (message: CaughtMessage) => void): void {
     emitter.on('message', listener);
   }
 
-  return { inbox: { messages, waitForMessage, waitForCode, addListener }, addMessage };
+  return { inbox: { messages, waitForMessage, waitForCode, markAllRead, addListener }, addMessage };
 }

@@ -67,6 +67,8 @@ export interface ShareSheet {
   sharePdf(document: { fileName: string; html: string }): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Deletes the copy of the last shared file, which outlives the sheet for the receiving app. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface DeviceLocale {

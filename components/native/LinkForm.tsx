@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '@/components/common/Button';
+import { TextField } from '@/components/common/form/TextField';
+import { Column } from '@/components/common/Layout';
+import { useZodForm } from '@/hooks/useZodForm';
+
+/** The links that the server keeps in an article. */
+const LINK_PATTERN = /^(https:\/\/|tel:|mailto:)\S+$/;
+
+export function LinkForm({ onSubmit }: { onSubmit: (url: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const linkRule = t('device.editor.linkRule');
+  const form = useZodForm(z.object({ url: z.string().trim().regex(LINK_PATTERN, linkRule) }), {
+    url: '',
+  });
+
+  return (
+    <Column gap="sm">
+      <TextField
+        control={form.control}
+        name="url"
+        label={t('device.editor.linkAddress')}
+        hint={linkRule}
+        icon="link"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Button
+        label={t('device.editor.addLink')}
+        variant="secondary"
+        onPress={form.handleSubmit(({ url }) => onSubmit(url))}
+      />
+    </Column>
+  );
+}

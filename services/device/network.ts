@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+import { healthEndpoint } from '@/domain/api/health';
+import type { NetworkMonitor } from './types';
+
+export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
+  // The default probe address belongs to Google. Any response from our server proves a connection.
+  NetInfo.configure({
+    reachabilityUrl: apiUrl + healthEndpoint.url,
+    reachabilityTest: async () => true,
+  });
+
+  return {
+    subscribe: (listener) =>
+      // Both fields are null until they are known. Unknown counts as online, so requests are tried.
+      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+        listener(isConnected !== false && isInternetReachable !== false),
+      ),
+  };
+}
