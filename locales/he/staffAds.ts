@@ -1,4 +1,78 @@
 import type { staffAds as english } from '../en/staffAds';
 import type { HebrewTranslation } from '../translation';
 
-export const staffAds: HebrewTranslation<typeof english> = {};
+export const staffAds: HebrewTranslation<typeof english> = {
+  search: 'חיפוש מודעות',
+  searchPlaceholder: 'תפקיד, מקום עבודה או יישוב',
+  status: 'מצב',
+  tabs: { all: 'הכול', draft: 'טיוטות', published: 'פורסמו', closed: 'סגורות' },
+  statuses: { draft: 'טיוטה', published: 'פורסמה', expired: 'פג תוקף', closed: 'סגורה' },
+  noAds: { title: 'עוד אין מודעות', message: 'אפשר לכתוב את הראשונה בלחיצה על כפתור הפלוס.' },
+  noMatch: { title: 'אין מודעות מתאימות', message: 'אפשר לנסות מילה אחרת או מצב אחר.' },
+  newAd: 'מודעה חדשה',
+  editAd: 'עריכת מודעה',
+  copyOfAd: 'עותק של מודעה',
+  duplicate: 'שכפול המודעה',
+  visibility: {
+    draft: 'זו טיוטה. היא לא תופיע בלוח עד הפרסום.',
+    published: 'המודעה פורסמה ומופיעה בלוח לבני נוער בסביבה.',
+    expired: 'תוקף המודעה פג. כדי להציג אותה שוב צריך לשנות את היום האחרון שלה.',
+    closed: 'המודעה סגורה ולא מופיעה בלוח.',
+  },
+  primaryActions: { draft: 'פרסום', published: 'שמירת השינויים', closed: 'פרסום מחדש' },
+  secondaryActions: { draft: 'שמירה כטיוטה', published: 'סגירת המודעה', closed: 'שמירה בלי לפרסם' },
+  saved: { draft: 'הטיוטה נשמרה', published: 'המודעה פורסמה', closed: 'המודעה סגורה' },
+  sections: { job: 'העבודה', terms: 'שכר ושעות', location: 'מיקום', contact: 'יצירת קשר ותוקף' },
+  fields: {
+    title: 'שם התפקיד',
+    employer: 'מקום העבודה',
+    description: 'תיאור (לא חובה)',
+    tags: 'תגיות',
+    minAge: 'גיל מינימלי',
+    anyAge: 'כל גיל',
+    ageAndOver: '{{age}} ומעלה',
+    hourlyWage: 'שכר לשעה (₪)',
+    travelPerDay: 'החזר נסיעות ליום (₪)',
+    travelHint: 'אם לא נמסר סכום, משאירים ריק.',
+    start: 'תחילת משמרת רגילה',
+    end: 'סיום משמרת רגילה',
+    hoursHint: 'אם השעות גמישות, משאירים את שני השדות ריקים.',
+    city: 'יישוב',
+    address: 'רחוב ומספר (לא חובה)',
+    lat: 'קו רוחב',
+    lng: 'קו אורך',
+    coordinatesHint:
+      'בחירת יישוב ממלאת את נקודת המרכז שלו. הקואורדינטות של מקום העבודה עצמו נותנות מרחק מדויק יותר.',
+    contactPhone: 'הטלפון של מקום העבודה',
+    expiresOn: 'יום אחרון בלוח',
+    expiresHint: 'אם משאירים ריק, המודעה מוצגת עד שסוגרים אותה.',
+  },
+  belowMinimum: {
+    title_one: 'מתחת למינימום לגיל {{ages}}',
+    title_two: 'מתחת למינימום לגילים {{ages}}',
+    title_other: 'מתחת למינימום לגילים {{ages}}',
+    message: 'המינימום בגיל {{age}} הוא {{amount}}. למי שהשכר הזה נמוך מדי תוצג אזהרה על המודעה.',
+  },
+  farFromTown:
+    'הקואורדינטות האלה רחוקות {{distanceKm, number}} ק״מ מהיישוב. כדאי לבדוק שאין טעות הקלדה ושהן לא הפוכות.',
+  expiryPassed: 'התאריך הזה כבר עבר, ולכן המודעה לא תופיע בלוח.',
+  conflict: {
+    title: 'בינתיים נשמרה גרסה אחרת',
+    message:
+      'בזמן העריכה נשמרו שינויים מחשבון אחר בצוות. השינויים שלך עוד לא נשמרו, והטקסט שלך עדיין בטופס.',
+    overwrite: 'שמירת הגרסה שלי',
+    overwriteHint: 'מחליפה את השינויים האחרים',
+    loadLatest: 'טעינת הגרסה האחרת',
+    loadLatestHint: 'מוחקת את השינויים שלך',
+  },
+  questions: {
+    language: 'שפת השאלות',
+    intro:
+      'בני נוער שמשתמשים באפליקציה בשפה הזו רואים את השאלות האלה, בסדר הזה, לפני הפנייה למקום העבודה.',
+    label: 'שאלה {{position}}',
+    moveUp: 'הזזת שאלה {{position}} למעלה',
+    moveDown: 'הזזת שאלה {{position}} למטה',
+    remove: 'הסרת שאלה {{position}}',
+    add: 'הוספת שאלה',
+  },
+};

@@ -40,3 +40,11 @@ export function searchTowns(typedText: string): readonly Town[] {
   const exactMatches = matches.filter((town) => listNormalizedNames(town).includes(query));
   return [...new Set([...exactMatches, ...matches])];
 }
+
+/** The town whose English or Hebrew display name is `typedText`, ignoring case and punctuation. */
+export function findTownByName(typedText: string): Town | undefined {
+  const bestMatch = searchTowns(typedText).at(0);
+  return bestMatch && listNormalizedNames(bestMatch).includes(normalizeTownName(typedText))
+    ? bestMatch
+    : undefined;
+}
