@@ -49,7 +49,6 @@ export const library = {
     editTitle: 'Edit article',
     updated: 'Updated {{time}}',
     unchecked: 'No lawyer has checked the facts in the starter articles.',
-    language: 'Language',
     title: 'Title',
     titleHint: 'The question, as a teen would ask it.',
     body: 'Text',

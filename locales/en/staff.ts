@@ -13,6 +13,8 @@ export const staff = {
     title: 'The newest rates are unconfirmed',
     message: 'Check the table from {{date}} against its source, then record the date.',
   },
+  deleted: 'Deleted',
+  contentLanguage: 'Language',
   toolsTitle: 'Tools',
   tools: {
     StaffInbox: 'Help inbox',

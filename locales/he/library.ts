@@ -52,7 +52,6 @@ export const library: HebrewTranslation<typeof english> = {
     editTitle: 'עריכת מאמר',
     updated: 'עודכן ב־{{time}}',
     unchecked: 'העובדות במאמרים שהגיעו עם האפליקציה לא עברו בדיקה משפטית.',
-    language: 'שפה',
     title: 'כותרת',
     titleHint: 'השאלה, כמו שבני נוער היו שואלים אותה.',
     body: 'טקסט',

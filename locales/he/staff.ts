@@ -16,6 +16,8 @@ export const staff: HebrewTranslation<typeof english> = {
     title: 'התעריפים האחרונים עוד לא אושרו',
     message: 'צריך לבדוק את הטבלה מ־{{date}} מול המקור שלה ולרשום את תאריך הבדיקה.',
   },
+  deleted: 'נמחק',
+  contentLanguage: 'שפה',
   toolsTitle: 'כלים',
   tools: {
     StaffInbox: 'תיבת פניות',

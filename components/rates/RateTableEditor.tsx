@@ -1,0 +1,115 @@
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/common/Banner';
+import { FormScreen } from '@/components/common/form/FormScreen';
+import { Column } from '@/components/common/Layout';
+import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { DeleteRowButton } from '@/components/staff/DeleteRowButton';
+import { EditConflictDialog } from '@/components/staff/EditConflictDialog';
+import { useCachedRowEditor } from '@/components/staff/useCachedRowEditor';
+import { findRateTable } from '@/domain/rates';
+import { draftNextTable } from '@/domain/rateTables/nextTable';
+import type { RateTable, StoredRateTable } from '@/domain/records/rateTable';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useToday } from '@/hooks/useClock';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useZodForm } from '@/hooks/useZodForm';
+import { rateTableRequests } from '@/store/api/cachedRowRequests';
+import { selectRateTables } from '@/store/caches/cachesSlice';
+import { rateFormSchema, toRateFormValues } from '@/utils/rates/rateTableForm';
+import { RATE_SECTIONS } from '@/utils/rates/rateTableLayout';
+import { RateSectionCard } from './RateSectionCard';
+import { RateTableReview } from './RateTableReview';
+import { RetroactiveWarning } from './RetroactiveWarning';
+
+interface RateTableEditorProps {
+  title: string;
+  /** The table to edit or, when `isNew`, to copy. */
+  table: StoredRateTable;
+  isNew: boolean;
+}
+
+/** Two steps: the form, then a review of its changes from which the table is saved. */
+export function RateTableEditor({ title, table, isNew }: RateTableEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const tables = useAppSelector(selectRateTables);
+  const form = useZodForm(rateFormSchema, toRateFormValues(isNew ? draftNextTable(table) : table));
+  const validFrom: string = useWatch({ control: form.control, name: 'validFrom' });
+  const [reviewedTable, setReviewedTable] = useState<RateTable | null>(null);
+
+  const { row, isDeleted, submit, deletion, isClosing, conflictDialogProps } = useCachedRowEditor({
+    requests: rateTableRequests,
+    initialRow: isNew ? undefined : table,
+    savedMessage: t('rates.review.saved'),
+    resetForm: (latestTable) => {
+      form.reset(toRateFormValues(latestTable));
+      setReviewedTable(null);
+    },
+  });
+
+  async function startReview(editedTable: RateTable): Promise<void> {
+    if (tables.some((other) => other.id !== row?.id && other.validFrom === editedTable.validFrom)) {
+      form.setError('validFrom', { message: t('rates.dateTaken') });
+    } else {
+      setReviewedTable(editedTable);
+    }
+  }
+
+  if (isDeleted) {
+    return <NotFoundScreen title={title} />;
+  }
+  const [affectedFrom] = [validFrom, row?.validFrom ?? validFrom].sort();
+  if (reviewedTable) {
+    return (
+      <>
+        <RateTableReview
+          before={row ?? findRateTable(tables, reviewedTable.validFrom) ?? table}
+          after={reviewedTable}
+          affectedFrom={affectedFrom}
+          isClosing={isClosing}
+          onSave={() => submit(reviewedTable)}
+          onReturnToForm={() => setReviewedTable(null)}
+        />
+        <EditConflictDialog {...conflictDialogProps} />
+      </>
+    );
+  }
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      onSubmit={startReview}
+      submitLabel={t('rates.review.title')}
+      submitIcon="arrow-forward"
+      isClosing={isClosing}
+      headerAction={
+        row &&
+        row.validFrom > today && (
+          <DeleteRowButton
+            label={t('rates.delete')}
+            question={t('rates.deleteQuestion')}
+            consequence={t('rates.deleteMessage')}
+            onDelete={() => deletion.run(row.id)}
+          />
+        )
+      }
+    >
+      {isNew && (
+        <Banner
+          tone="info"
+          message={t('rates.copiedFrom', { date: formatDate(table.validFrom) })}
+        />
+      )}
+      <RetroactiveWarning affectedFrom={affectedFrom} />
+      <Column gap="xs">
+        {RATE_SECTIONS.map((section) => (
+          <RateSectionCard key={section.name} control={form.control} section={section} />
+        ))}
+      </Column>
+      <Banner tone="neutral" message={t('rates.unchecked')} />
+    </FormScreen>
+  );
+}
