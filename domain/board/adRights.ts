@@ -48,10 +48,7 @@ function checkNightHours({ hours }: AdTerms, table: RateTable, ageLimits: AgeLim
   if (countWindowMinutes(shift, nightBan) === 0) {
     return { kind: 'daytimeHours', ...limits };
   }
-  const lastMinute = { start: shift.end - 1, end: shift.end };
-  const crossesMidnight = hours.end < hours.start;
-  const endsAtNight = crossesMidnight || countWindowMinutes(lastMinute, nightBan) > 0;
-  return { kind: endsAtNight ? 'endsAtNight' : 'startsAtNight', ...limits };
+  return { kind: hours.start < limits.until ? 'startsAtNight' : 'endsAtNight', ...limits };
 }
 
 /** Assumes that the advertised hours include the required break, which is not working time. */
