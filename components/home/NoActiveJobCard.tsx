@@ -9,7 +9,9 @@ import { Column } from '@/components/common/Layout';
 import { ListRow } from '@/components/common/ListRow';
 import { TextButton } from '@/components/common/TextButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useUser } from '@/hooks/useUser';
+import { selectJobLogs } from '@/store/records/recordsSlice';
 import { DESTINATION_ICONS } from '@/theme/icons';
 
 const FIRST_RUN_STEPS = [
@@ -18,9 +20,10 @@ const FIRST_RUN_STEPS = [
   { key: 'pay', icon: { name: 'receipt-outline', color: 'indigo' } },
 ] as const;
 
-export function NoActiveJobCard({ hasEndedJob }: { hasEndedJob: boolean }): ReactNode {
+export function NoActiveJobCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasEndedJob = useAppSelector(selectJobLogs).some((log) => log.settlement);
   return (
     <Card>
       {hasEndedJob ? (
