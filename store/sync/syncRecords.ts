@@ -31,13 +31,22 @@ function splitIntoBatches(rows: SyncedRecord[]): SyncedRecord[][] {
   return batches;
 }
 
+/**
+ * The smallest offset that puts `serverTime` between the request and its response. A correct clock
+ * gets 0 even when the app was suspended for hours before it saw the response.
+ */
+function estimateServerOffset(serverTime: number, sentAt: number, receivedAt: number): number {
+  return serverTime - Math.min(Math.max(serverTime, sentAt), receivedAt);
+}
+
 function sendBatch(session: Session, kind: RecordKind, items: SyncedRecord[]): AppThunk {
   return async (dispatch, _getState, { clock, createUuid }) => {
+    const sentAt = clock.getTime();
     const response = await dispatch(
       sendSessionRequest(session, writeEndpoints[kind], { body: { items } }),
     );
     const serverTime = Date.parse(response.serverTime);
-    const serverOffsetMs = serverTime - clock.getTime();
+    const serverOffsetMs = estimateServerOffset(serverTime, sentAt, clock.getTime());
     await dispatch(
       commitRecords(session, (records) => ({
         ...mergeWriteResults(records, kind, items, response.results, { serverTime, createUuid }),
