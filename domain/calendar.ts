@@ -8,6 +8,8 @@ dayjs.extend(utc);
 
 export const MINUTES_PER_DAY = 24 * 60;
 export const DATE_FORMAT = 'YYYY-MM-DD';
+/** 0 is Sunday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const MS_PER_DAY = MINUTES_PER_DAY * 60_000;
 const UNIX_EPOCH_WEEKDAY = 4;
 
@@ -52,6 +54,10 @@ export function listDates(from: string, to: string): string[] {
 /** The Sunday on or before `date`. */
 export function getWeekStart(date: string): string {
   return addDays(date, -getWeekday(date));
+}
+
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8));
 }
 
 export function getMonth(date: string): string {
