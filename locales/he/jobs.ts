@@ -1,4 +1,68 @@
 import type { jobs as english } from '../en/jobs';
 import type { HebrewTranslation } from '../translation';
 
-export const jobs: HebrewTranslation<typeof english> = {};
+export const jobs: HebrewTranslation<typeof english> = {
+  add: 'הוספת עבודה',
+  edit: 'עריכת העבודה',
+  details: 'פרטי העבודה',
+  gotJob: 'התקבלתי לעבודה',
+  openAd: 'למודעה',
+  saved: 'העבודה נשמרה',
+  empty: {
+    title: 'עוד אין כאן עבודות',
+    message: 'מוסיפים את מקום העבודה, רושמים שעות, ואנחנו נחשב כמה מגיע לך.',
+    findJob: 'לחפש עבודה',
+  },
+  wagePerHour: '{{wage}} לשעה',
+  since: 'מאז {{date}}',
+  until: 'עד {{date}}',
+  checkShifts: 'יש משמרות שכדאי לבדוק',
+  belowMinimum: {
+    title: 'מתחת לשכר המינימום שלך',
+    message: 'בגיל שלך המעסיק חייב לשלם לפחות {{minimum}} לשעה, ולפי זה אנחנו מחשבים.',
+  },
+  fields: {
+    employer: 'המעסיק',
+    employerPlaceholder: 'שם מקום העבודה',
+    type: 'סוג העבודה',
+    startDate: 'תאריך התחלה',
+    startDateHint: 'יום העבודה הראשון שלך. ממנו סופרים חופשה ופיצויים.',
+    hourlyWage: 'שכר לשעה (₪)',
+    hourlyWageHint: 'המינימום שלך לפי החוק הוא {{minimum}}.',
+    travelPerDay: 'החזר נסיעות ליום (₪)',
+    travelPerDayHint: 'אם ההגעה לא עולה לך כסף, אפשר להשאיר ריק.',
+    vacationTakenBefore: 'ימי חופשה שכבר ניצלת',
+    vacationTakenBeforeHint: 'ימי חופש בתשלום בעבודה הזו, לפני שהתחלת לרשום כאן.',
+  },
+  terms: {
+    question: 'השכר השתנה, או שזה תיקון?',
+    answerRequired: 'צריך לבחור אחת מהאפשרויות.',
+    change: 'השכר השתנה מתאריך מסוים',
+    changeHint: 'משמרות קודמות נשארות בשכר הישן.',
+    correction: 'זה תיקון של טעות',
+    correctionHint: 'משמרות שחושבו לפי הסכום הישן יחושבו לפי החדש.',
+    changeDate: 'השכר החדש מתחיל בתאריך',
+    history: 'שינויים בשכר',
+    fromStart: 'מההתחלה',
+    fromDate: 'מ־{{date}}',
+    summary: '{{wage}} לשעה · {{travel}} נסיעות',
+    remove: 'הסרת השינוי מ־{{date}}',
+  },
+  restDay: {
+    label: 'יום המנוחה השבועי',
+    hint: 'על עבודה בו מגיעה תוספת. אם הדת או החוזה שלך קובעים יום אחר, אפשר לשנות.',
+    standard: 'הרגיל',
+    standardDay: 'הרגיל ({{weekday}})',
+    eveFrom: 'המנוחה מתחילה ביום {{weekday}} בשעה',
+    until: 'המנוחה מסתיימת ביום {{weekday}} בשעה',
+  },
+  remove: {
+    action: 'הסרת העבודה',
+    title: 'להסיר את {{employer}}?',
+    noShifts: 'העבודה תוסר מהרשימה בכל הטלפונים שלך.',
+    withShifts:
+      'זה ימחק גם {{shifts}} ואת היסטוריית השכר, בכל הטלפונים שלך. אלה ההוכחות שלך, ואי אפשר לשחזר אותן.',
+    confirm: 'להסיר',
+    done: 'העבודה הוסרה',
+  },
+};
