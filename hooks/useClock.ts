@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
 import { useSyncExternalStore } from 'react';
 import { useServices } from '@/context/ServicesContext';
-import { DATE_FORMAT } from '@/domain/calendar';
 import type { Unsubscribe } from '@/services/device/types';
+import { toLocalDate } from '@/utils/localTime';
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -24,7 +23,7 @@ function useClockValue<Value extends string | number>(selectValue: (time: number
 
 /** The date on the phone's calendar. It changes at midnight without a restart. */
 export function useToday(): string {
-  return useClockValue((time) => dayjs(time).format(DATE_FORMAT));
+  return useClockValue(toLocalDate);
 }
 
 /** The start of the current minute, in milliseconds since the Unix epoch. */

@@ -2,31 +2,41 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DrawerMenu } from '@/components/navigation/DrawerMenu';
+import { ReminderController } from '@/components/reminder/ReminderController';
 import type { DrawerParamList } from '@/constants/routes';
+import type { User } from '@/domain/records/user';
 import { useUser } from '@/hooks/useUser';
 import { CORNER_RADIUS } from '@/theme/metrics';
 import { collectScreens } from './screens/allScreens';
 
 const Drawer = createDrawerNavigator<DrawerParamList>();
 
-const DESTINATIONS_BY_ROLE = {
-  teen: ['Home', 'JobBoard', 'MyJobs', 'Library', 'Help', 'Profile'],
-  staff: ['Staff', 'Library', 'Profile'],
-} as const;
+const TEEN_DESTINATIONS = ['Home', 'JobBoard', 'MyJobs', 'Library', 'Help', 'Profile'] as const;
+
+/** Staff skip profile setup, and most teen screens cannot work without a birth date. */
+function listDestinations({ role, birthDate }: User): readonly (keyof DrawerParamList)[] {
+  if (role === 'teen') {
+    return TEEN_DESTINATIONS;
+  }
+  return birthDate ? [...TEEN_DESTINATIONS, 'Staff'] : ['Staff', 'Library', 'Profile'];
+}
 
 export function DrawerNavigator(): ReactNode {
-  const { role } = useUser();
+  const user = useUser();
   const screens = collectScreens('drawer');
   return (
-    <Drawer.Navigator
-      drawerContent={(props) => <DrawerMenu {...props} />}
-      screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer }}
-    >
-      {DESTINATIONS_BY_ROLE[role].map(
-        (name) =>
-          screens[name] && <Drawer.Screen key={name} name={name} component={screens[name]} />,
-      )}
-    </Drawer.Navigator>
+    <>
+      <Drawer.Navigator
+        drawerContent={(props) => <DrawerMenu {...props} />}
+        screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer }}
+      >
+        {listDestinations(user).map(
+          (name) =>
+            screens[name] && <Drawer.Screen key={name} name={name} component={screens[name]} />,
+        )}
+      </Drawer.Navigator>
+      {user.birthDate !== null && <ReminderController />}
+    </>
   );
 }
 

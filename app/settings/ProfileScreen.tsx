@@ -52,7 +52,7 @@ export function ProfileScreen(): ReactNode {
       </ListCard>
 
       <SectionTitle variant="caption" title={t('profile.groups.preferences')} />
-      <PreferencesCard />
+      <PreferencesCard hasTeenProfile={hasTeenProfile} />
 
       <SectionTitle variant="caption" title={t('profile.groups.data')} />
       <ListCard>

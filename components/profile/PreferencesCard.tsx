@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
+import { ReminderRow } from '@/components/reminder/ReminderRow';
 import { LANGUAGES } from '@/domain/records/fields';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -14,7 +15,7 @@ import { APPEARANCES } from '@/theme/colors';
 import { AccentSwatches } from './AccentSwatches';
 import { PreferenceRow } from './PreferenceRow';
 
-export function PreferencesCard(): ReactNode {
+export function PreferencesCard({ hasTeenProfile }: { hasTeenProfile: boolean }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const preferences = useAppSelector(selectPreferences);
@@ -52,6 +53,7 @@ export function PreferencesCard(): ReactNode {
         value={preferences.language}
         onChange={(language) => update.run({ language })}
       />
+      {hasTeenProfile && <ReminderRow />}
     </ListCard>
   );
 }
