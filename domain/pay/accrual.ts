@@ -4,10 +4,10 @@ import type { RateTable } from '../records/rateTable';
 import { multiplyDecimals, subtractDecimals } from './decimals';
 import type { LeaveRun } from './leaveRuns';
 import { requireRateTable } from './payResult';
-import { accrueYearlyDays, countMonths } from './seniority';
+import { accrueYearlyDays } from './seniority';
 
 interface AccrualInput {
-  jobStart: string;
+  countSeniorityMonths: (date: string) => number;
   workplace: { vacationTakenBefore: number };
   rateTables: readonly RateTable[];
 }
@@ -20,7 +20,7 @@ export interface CoveredLeaveRun extends LeaveRun {
 /** Days accrued from the job's start to `date`, less the vacation taken before the log began. */
 export function getAccruedDays(input: AccrualInput, date: string): Record<LeaveKind, number> {
   const table = requireRateTable(input.rateTables, date);
-  const months = countMonths(input.jobStart, date);
+  const months = input.countSeniorityMonths(date);
   return {
     vacation: subtractDecimals(
       accrueYearlyDays(table.vacationDaysBySeniorityYear, months),

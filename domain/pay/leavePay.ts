@@ -55,11 +55,13 @@ function sumLeavePay(parts: readonly LeavePart[]): number {
 /** One line for each kind of leave with a day from `from` to `to`. */
 export function listLeaveLines(ledger: PayLedger, from: string, to: string): LeaveLine[] {
   const [firstDay, lastDay] = [toDayNumber(from), toDayNumber(to)];
-  const runs = ledger.getLeaveRuns().filter((run) => countRunDays(run, firstDay, lastDay) > 0);
-  return LEAVE_KINDS.map((kind) => {
+  const runs = ledger
+    .getLeaveRuns()
+    .filter((run) => run.firstDay <= lastDay && firstDay <= run.lastDay);
+  return LEAVE_KINDS.filter((kind) => runs.some((run) => run.kind === kind)).map((kind) => {
     const parts = runs
       .filter((run) => run.kind === kind)
       .map((run) => getLeavePart(ledger, run, firstDay, lastDay));
     return { kind, parts, amount: sumLeavePay(parts) };
-  }).filter((line) => line.parts.length > 0);
+  });
 }

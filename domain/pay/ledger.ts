@@ -5,7 +5,7 @@ import { listLeaveRuns } from './leaveRuns';
 import { type LoggedShift, partitionOverlaps, type ShiftInterval } from './overlaps';
 import type { LeavePeriod, PaidAnswer, PayInput, PayLog } from './payLog';
 import { listRatePeriods, type RatePeriod } from './ratePeriods';
-import { getJobStart } from './seniority';
+import { createMonthCounter, getJobStart } from './seniority';
 
 /** One job's log, indexed once. Each calculation prices only the dates that it needs. */
 export interface PayLedger {
@@ -20,6 +20,8 @@ export interface PayLedger {
   leaves: readonly LeavePeriod[];
   paidAnswersByMonth: ReadonlyMap<string, PaidAnswer>;
   ratePeriods: readonly RatePeriod[];
+  /** Months from `jobStart` to `date`. */
+  countSeniorityMonths: (date: string) => number;
   /** Lazy and memoized, since it throws `RatesUnavailableError` for a leave with no table. */
   getLeaveRuns: () => readonly CoveredLeaveRun[];
 }
@@ -27,18 +29,20 @@ export interface PayLedger {
 export function createPayLedger(input: PayInput): PayLedger {
   const { workplace, shifts, leaves, monthChecks, settlement } = input.log;
   const { counted, overlapping } = partitionOverlaps(shifts);
+  const jobStart = getJobStart(workplace, shifts);
   let leaveRuns: CoveredLeaveRun[] | undefined;
 
   const ledger: PayLedger = {
     workplace,
     rateTables: input.rateTables,
-    jobStart: getJobStart(workplace, shifts),
+    jobStart,
     jobEnd: settlement?.endDate ?? workplace.endDate ?? null,
     countedShifts: counted,
     overlappingShifts: overlapping,
     leaves,
     paidAnswersByMonth: new Map(monthChecks.map((check) => [check.month, check])),
     ratePeriods: listRatePeriods(input),
+    countSeniorityMonths: createMonthCounter(jobStart),
     getLeaveRuns: () => (leaveRuns ??= coverLeaveRuns(ledger, listLeaveRuns(leaves, counted))),
   };
   return ledger;

@@ -1,4 +1,4 @@
-import { getAge, getBirthday } from '../calendar';
+import { getBirthday } from '../calendar';
 import { findRateTable, getMinimumWage } from '../rates';
 import type { RateTable } from '../records/rateTable';
 import type { PayInput } from './payLog';
@@ -72,10 +72,13 @@ export function listRatePeriods({ log, birthDate, rateTables }: PayInput): RateP
   const ages = new Set(
     rateTables.flatMap((table) => table.youthMinWageByAge.map(({ age }) => age)),
   );
+  const birthdays = [...ages]
+    .sort((left, right) => left - right)
+    .map((age) => ({ age, date: getBirthday(birthDate, age) }));
   const changeDates = new Set([
     ...rateTables.map((table) => table.validFrom),
     ...workplace.termChanges.map((change) => change.from),
-    ...[...ages].map((age) => getBirthday(birthDate, age)),
+    ...birthdays.map(({ date }) => date),
   ]);
 
   return [...changeDates].sort().flatMap((from) => {
@@ -84,7 +87,8 @@ export function listRatePeriods({ log, birthDate, rateTables }: PayInput): RateP
       return [];
     }
     const { hourlyWage, travelPerDay } = getTerms(workplace, from);
-    const minimumWage = getMinimumWage(table, getAge(birthDate, from));
+    const { age } = birthdays.findLast(({ date }) => date <= from) ?? birthdays[0];
+    const minimumWage = getMinimumWage(table, age);
     return {
       from,
       hourlyWage,

@@ -15,19 +15,29 @@ function toMonthNumber(date: string): number {
   return Number(date.slice(0, 4)) * MONTHS_PER_YEAR + Number(date.slice(5, 7));
 }
 
+/** `countMonths` for a fixed `from`. It memoizes the anniversaries, which are slow to compute. */
+export function createMonthCounter(from: string): (to: string) => number {
+  const anniversaries: number[] = [];
+  const getAnniversary = (monthCount: number): number =>
+    (anniversaries[monthCount] ??= toDayNumber(addMonths(from, monthCount)));
+
+  return (to) => {
+    if (to < from) {
+      return 0;
+    }
+    const lastDay = toDayNumber(to);
+    const calendarMonths = toMonthNumber(to) - toMonthNumber(from);
+    const anniversary = getAnniversary(calendarMonths);
+    // `to` is in the month of seniority that either starts or ends at `anniversary`.
+    const otherEdge = getAnniversary(calendarMonths + (anniversary <= lastDay ? 1 : -1));
+    const monthLength = Math.abs(otherEdge - anniversary);
+    return fromHundredths(100 * calendarMonths + (100 * (lastDay + 1 - anniversary)) / monthLength);
+  };
+}
+
 /** Months from `from` to `to`, both days included, to two decimals. 0 when `to` is earlier. */
 export function countMonths(from: string, to: string): number {
-  if (to < from) {
-    return 0;
-  }
-  const getAnniversary = (monthCount: number): number => toDayNumber(addMonths(from, monthCount));
-  const lastDay = toDayNumber(to);
-  const calendarMonths = toMonthNumber(to) - toMonthNumber(from);
-  const anniversary = getAnniversary(calendarMonths);
-  // `to` is in the month of seniority that either starts or ends at `anniversary`.
-  const otherEdge = getAnniversary(calendarMonths + (anniversary <= lastDay ? 1 : -1));
-  const monthLength = Math.abs(otherEdge - anniversary);
-  return fromHundredths(100 * calendarMonths + (100 * (lastDay + 1 - anniversary)) / monthLength);
+  return createMonthCounter(from)(to);
 }
 
 /** Days accrued over `months`, each seniority year at its own quota. The last quota repeats. */

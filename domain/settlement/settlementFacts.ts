@@ -4,7 +4,7 @@ import { multiplyDecimals } from '../pay/decimals';
 import type { PayLedger } from '../pay/ledger';
 import { getPayHistory, type PayHistory } from '../pay/payHistory';
 import { requireRateTable } from '../pay/payResult';
-import { countMonths, MONTHS_PER_YEAR } from '../pay/seniority';
+import { MONTHS_PER_YEAR } from '../pay/seniority';
 import type { RateTable } from '../records/rateTable';
 import type { Average, SettlementAnswers } from '../records/settlement';
 
@@ -38,7 +38,7 @@ export function getSettlementFacts(ledger: PayLedger, answers: SettlementAnswers
   const { endDate } = answers;
   const table = requireRateTable(ledger.rateTables, endDate);
   const history = getPayHistory(ledger);
-  const monthsWorked = countMonths(ledger.jobStart, endDate);
+  const monthsWorked = ledger.countSeniorityMonths(endDate);
   const { monthlyPay, weeklyHours } = getYearAverages(ledger, endDate);
   return {
     answers,
