@@ -24,27 +24,35 @@ export async function startBackend(
   settingOverrides: Record<string, string> = {},
 ): Promise<Backend> {
   const [mail, sms] = await Promise.all([startMailCatcher(), startSmsCatcher()]);
-  const server = await startServer(
-    parseSettings({
-      DATABASE_URL: databaseUrl,
-      PORT: '0',
-      AUTH_SECRET: randomBytes(32).toString('hex'),
-      SMTP_URL: mail.url,
-      MAIL_FROM: 'Shiftworth <no-reply@example.org>',
-      SMS_GATEWAY_URL: sms.url,
-      // Every local sign-in comes from one address.
-      CODES_PER_IP_PER_HOUR: '1000000',
-      LOG_LEVEL: 'error',
-      ...settingOverrides,
-    }),
-  );
+  const closeCatchers = (): Promise<unknown> => Promise.all([mail.close(), sms.close()]);
 
-  async function close(): Promise<void> {
-    await server.close();
-    await Promise.all([mail.close(), sms.close()]);
+  try {
+    const server = await startServer(
+      parseSettings({
+        DATABASE_URL: databaseUrl,
+        PORT: '0',
+        AUTH_SECRET: randomBytes(32).toString('hex'),
+        SMTP_URL: mail.url,
+        MAIL_FROM: 'Shiftworth <no-reply@example.org>',
+        SMS_GATEWAY_URL: sms.url,
+        // Every local sign-in comes from one address.
+        CODES_PER_IP_PER_HOUR: '1000000',
+        LOG_LEVEL: 'error',
+        ...settingOverrides,
+      }),
+    );
+    return {
+      url: server.url,
+      databaseUrl,
+      api: createHttpApiClient(server.url),
+      mail,
+      sms,
+      close: () => server.close().finally(closeCatchers),
+    };
+  } catch (error) {
+    await closeCatchers();
+    throw error;
   }
-
-  return { url: server.url, databaseUrl, api: createHttpApiClient(server.url), mail, sms, close };
 }
 
 export function getCatcher(backend: Backend, contact: string): Catcher {

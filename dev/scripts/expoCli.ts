@@ -23,8 +23,8 @@ export function spawnExpo(args: string[], environment: Environment): ChildProces
   });
 }
 
-export async function runExpoExport(args: string[], environment: Environment = {}): Promise<void> {
-  const expoProcess = spawnExpo(['export', ...args], { ...LOOPBACK_ENVIRONMENT, ...environment });
+export async function runExpoExport(args: string[]): Promise<void> {
+  const expoProcess = spawnExpo(['export', ...args], LOOPBACK_ENVIRONMENT);
   const [exitCode] = await once(expoProcess, 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
 }
