@@ -45,6 +45,8 @@ const DATE_TEMPLATES = {
 function createFormatter(language: Language): Formatter {
   const templates = DATE_TEMPLATES[language];
   const isolateLtr = (text: string): string => (language === 'he' ? `\u2066${text}\u2069` : text);
+  // A range that wraps at its dash reads backwards in Hebrew, so a word joiner prevents the break.
+  const rangeDash = language === 'he' ? '–\u2060' : '–';
   const localize = (value: string | number): dayjs.Dayjs => dayjs(value).locale(language);
 
   return {
@@ -54,7 +56,7 @@ function createFormatter(language: Language): Formatter {
     formatNumber: (value) => isolateLtr(NUMBER_FORMAT.format(value)),
     formatDuration: (minutes) =>
       `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`,
-    formatTimeRange: (start, end) => isolateLtr(`${start}–${end}`),
+    formatTimeRange: (start, end) => isolateLtr(`${start}${rangeDash}${end}`),
     formatDate: (date) => localize(date).format(templates.full),
     formatShortDate: (date) => localize(date).format(templates.short),
     formatMonth: (month) => localize(month).format('MMMM YYYY'),

@@ -28,3 +28,8 @@ export const syncedRecordSchemas = {
 export type SyncedRecord<Kind extends RecordKind = RecordKind> = z.infer<
   (typeof syncedRecordSchemas)[Kind]
 >;
+
+/** Undefined for a workplace and for a tombstone. */
+export function getParentId(record: SyncedRecord): string | undefined {
+  return 'workplaceId' in record ? record.workplaceId : undefined;
+}

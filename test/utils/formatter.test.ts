@@ -11,7 +11,7 @@ test('a duration can exceed 24 hours', () => {
 });
 
 test('a time range is isolated as left-to-right in Hebrew', () => {
-  expect(he.formatTimeRange('17:00', '22:00')).toBe('\u206617:00–22:00\u2069');
+  expect(he.formatTimeRange('17:00', '22:00')).toBe('\u206617:00–\u206022:00\u2069');
 });
 
 test('a month is named in each language', () => {
