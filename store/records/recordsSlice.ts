@@ -19,7 +19,10 @@ export const recordsCommitted = createAction<StoredRecords>('records/committed')
 /** A plain reducer: with `createSlice`, Immer would traverse and freeze every shift. */
 export function recordsReducer(state = initialState, action: UnknownAction): RecordsState {
   if (recordsCommitted.match(action)) {
-    return { stored: action.payload, jobLogs: buildJobLogs(action.payload, state.jobLogs) };
+    const stored = action.payload;
+    const hasSameJobs =
+      stored.rows === state.stored.rows && stored.runningClocks === state.stored.runningClocks;
+    return { stored, jobLogs: hasSameJobs ? state.jobLogs : buildJobLogs(stored, state.jobLogs) };
   }
   if (sessionStarted.match(action)) {
     const { records } = action.payload;
@@ -40,7 +43,7 @@ export function selectJobLog(state: RootState, workplaceId: string): JobLog | un
   return selectJobLogs(state).find((log) => log.workplace.id === workplaceId);
 }
 
-/** False from a sign-in until the first read, while the server may have jobs that the phone lacks. */
+/** False until the first read after a sign-in, when the phone may still lack the user's jobs. */
 export function selectHasDownloadedRecords(state: RootState): boolean {
   return selectStoredRecords(state).epoch !== null;
 }

@@ -28,8 +28,8 @@ export function setRunningClock(workplaceId: string, clock: RunningClock | null)
 }
 
 /**
- * Saves the shift and clears its job's clock in one write. Rejects with `not_found` when no clock is
- * running, so a double tap saves one shift.
+ * Saves the shift and clears its job's clock in one write. Rejects with `not_found` when no clock
+ * is running, so a double tap saves one shift.
  */
 export function saveClockedShift(content: RecordContent<'shifts'>): AppThunk<Promise<Shift>> {
   function clearClock(records: StoredRecords): StoredRecords {

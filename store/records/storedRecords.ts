@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { REFUSAL_REASONS, type RefusalReason } from '@/domain/api/sync';
 import { RECORD_KINDS, type RecordKind, type SyncedRecord } from '@/domain/records/recordKinds';
 
-export type RecordRows = { [Kind in RecordKind]: SyncedRecord<Kind>[] };
+type RecordRows = { [Kind in RecordKind]: SyncedRecord<Kind>[] };
 
 /** A record with its kind, as a discriminated union. */
 export type TaggedRecord = {
@@ -35,7 +35,7 @@ export interface StoredRecords {
   runningClocks: Partial<Record<string, RunningClock>>;
 }
 
-/** Rows were validated when they were written. Validating their content again would slow the launch. */
+/** Rows were validated when written. Validating their content again would slow the launch. */
 function createRowsSchema<Row>(): z.ZodType<Row[]> {
   return z.custom<Row[]>(
     (rows) => Array.isArray(rows) && rows.every((row) => typeof row?.id === 'string'),

@@ -6,8 +6,8 @@ import type { SyncSchedule } from '../sync/syncSchedule';
 import type { StoreContext } from '../types';
 
 /**
- * One sign-in. Asynchronous work keeps the session that it began in and stops once that is no longer
- * the current one, so that nothing is sent as, or stored for, the next user.
+ * One sign-in. Asynchronous work keeps the session that it began in and stops once that is no
+ * longer the current one, so that nothing is sent as, or stored for, the next user.
  */
 export interface Session extends Credentials {
   syncSchedule: SyncSchedule;

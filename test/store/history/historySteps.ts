@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 export const SERVER_COUNT = 2;
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
+/** A repeated name is chosen more often. */
 const EDIT_NAMES = [
   'addShift',
   'addShift',
@@ -21,7 +22,6 @@ const EDIT_NAMES = [
   'checkMonth',
   'toggleSettlement',
 ] as const;
-export type EditName = (typeof EDIT_NAMES)[number];
 
 const phoneIndex = fc.nat(PHONE_COUNT - 1);
 const serverIndex = fc.nat(SERVER_COUNT - 1);

@@ -108,7 +108,7 @@ export async function runHistory(backend: TestBackend, initialSkewsMs: number[],
     for (const phone of phones) {
       await launchPhone(phone);
       await phone.signIn(contact);
-      // The later phones download this job and shift, so conflicts are possible from the first step.
+      // The later phones download this job and shift, so the first step can already conflict.
       if (phone === phones[0]) {
         await runEdit(phone, { name: 'addJob', targetIndex: 0, isWriteFailing: false });
         await runEdit(phone, { name: 'addShift', targetIndex: 0, isWriteFailing: false });

@@ -1,4 +1,4 @@
-export type StorageOperation = 'getItem' | 'setItem' | 'removeItem';
+type StorageOperation = 'getItem' | 'setItem' | 'removeItem';
 
 export function createMemoryStorage(entries: Record<string, string> = {}) {
   const values = new Map(Object.entries(entries));

@@ -46,3 +46,8 @@ export function buildSettlement(workplaceId: string, total = 140) {
     createdAt: '2025-06-30T12:00:00.000Z',
   };
 }
+
+export const SAMPLE_SETTINGS = {
+  position: { lat: 32.08531, lng: 34.78177 },
+  helpDraft: { id: 'draft', topic: null, workplaceId: null, body: 'My boss', shareData: false },
+};

@@ -6,7 +6,7 @@ const FIRST_PHONE_NUMBER = 972_522_300_000;
 
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 
-/** Starts real server instances on one new database. Sign-in is by SMS, which is faster than SMTP. */
+/** Starts real server instances on one new database. Sign-in is by SMS, the faster channel. */
 export async function startTestBackend(instanceCount = 1) {
   const database = await createTestDatabase();
   const server = await startTestServer(database.url);
