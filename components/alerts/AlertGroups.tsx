@@ -40,7 +40,11 @@ function AlertGroupRow({ alerts }: { alerts: RightsAlert[] }): ReactNode {
   return (
     <ListRow
       icon={ALERT_ICONS[kind]}
-      title={latestAlert.shift ? t('alerts.titleWithCount', { title, shifts }) : title}
+      title={
+        latestAlert.shift && alerts.length > 1
+          ? t('alerts.titleWithCount', { title, shifts })
+          : title
+      }
       subtitle={describeAlertRule(latestAlert, t, formatter)}
       onPress={() => navigation.navigate('RightsAlerts', { kind })}
     />

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/common/Layout';
 import { SPACING } from '@/theme/metrics';
 
-/** The text buttons at the foot of a job's card. Their touch areas reach into the card's padding. */
+/** The text buttons at the foot of a card. Their touch areas reach into the card's padding. */
 export function CardLinks({ children }: { children: ReactNode }): ReactNode {
   return (
     <Row gap="none" isWrapping style={styles.links}>

@@ -13,7 +13,8 @@ export function MonthCheckCards(): ReactNode {
   const { formatMonthName } = useFormatter();
   const navigation = useAppNavigation();
   const month = getMonthToCheck(useToday());
-  const dueLogs = useAppSelector(selectJobLogs).filter((log) => isMonthCheckDue(log, month));
+  const workedLogs = useAppSelector(selectJobLogs).filter((log) => log.shifts.length > 0);
+  const dueLogs = workedLogs.filter((log) => isMonthCheckDue(log, month));
 
   return dueLogs.map(({ workplace: { id: workplaceId, employer } }) => (
     <Banner
@@ -21,7 +22,11 @@ export function MonthCheckCards(): ReactNode {
       tone="warning"
       icon="receipt-outline"
       title={t('home.monthCheck.title', { month: formatMonthName(month) })}
-      message={t('home.monthCheck.message', { employer })}
+      message={
+        workedLogs.length > 1
+          ? t('home.monthCheck.messageWithEmployer', { employer })
+          : t('home.monthCheck.message')
+      }
       onPress={() => navigation.navigate('Payslip', { workplaceId, month, focusPaidAmount: true })}
     />
   ));

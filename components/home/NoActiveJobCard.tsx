@@ -5,7 +5,6 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { CardHeader } from '@/components/common/CardHeader';
-import { Column } from '@/components/common/Layout';
 import { ListRow } from '@/components/common/ListRow';
 import { TextButton } from '@/components/common/TextButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -13,6 +12,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useUser } from '@/hooks/useUser';
 import { selectJobLogs } from '@/store/records/recordsSlice';
 import { DESTINATION_ICONS } from '@/theme/icons';
+import { CardLinks } from './CardLinks';
 
 const FIRST_RUN_STEPS = [
   { key: 'job', icon: DESTINATION_ICONS.MyJobs },
@@ -36,17 +36,17 @@ export function NoActiveJobCard(): ReactNode {
       ) : (
         <FirstRunSteps />
       )}
-      <Column gap="xs">
-        <Button
-          label={t('home.noActiveJob.addJob')}
-          icon="add"
-          onPress={() => navigation.navigate('JobForm')}
-        />
+      <Button
+        label={t('home.noActiveJob.addJob')}
+        icon="add"
+        onPress={() => navigation.navigate('JobForm')}
+      />
+      <CardLinks>
         <TextButton
           label={t('home.noActiveJob.findJob')}
           onPress={() => navigation.navigate('Drawer', { screen: 'JobBoard' })}
         />
-      </Column>
+      </CardLinks>
     </Card>
   );
 }

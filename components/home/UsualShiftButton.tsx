@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/common/Button';
 import type { JobLog } from '@/domain/records/jobLog';
 import { findConflictingShift } from '@/domain/shifts/shiftRefusal';
@@ -12,6 +13,9 @@ import { saveRecord } from '@/store/records/recordThunks';
 import { getClockChangeMinutes } from '@/utils/clockChange';
 import { useShiftSavedToast } from './useShiftSavedToast';
 
+/** On a narrower screen the icon would push the time range onto two lines. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 /** Saves the usual shift on `date` in one tap. Without one that fits, it opens the shift form. */
 export function UsualShiftButton({ log, date }: { log: JobLog; date: string }): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +23,7 @@ export function UsualShiftButton({ log, date }: { log: JobLog; date: string }): 
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showSavedToast = useShiftSavedToast();
+  const { width } = useWindowDimensions();
   const workplaceId = log.workplace.id;
   const usualShift = findUsualShift(log.shifts, date);
 
@@ -42,7 +47,7 @@ export function UsualShiftButton({ log, date }: { log: JobLog; date: string }): 
       label={t('home.logging.usualShift', {
         times: formatTimeRange(usualShift.start, usualShift.end),
       })}
-      icon="add"
+      icon={width < MIN_WIDTH_FOR_ICON ? undefined : 'add'}
       isPending={save.isPending}
       onPress={() => save.run(usualShift)}
     />

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
+import { MAX_CELL_FONT_SCALE } from '@/components/hours/DayCell';
 import { useAppTheme } from '@/context/AppThemeContext';
-import { getWeekday } from '@/domain/calendar';
+import { getDayOfMonth, getWeekday } from '@/domain/calendar';
 import { useFormatter } from '@/hooks/useFormatter';
 import { CORNER_RADIUS, SPACING } from '@/theme/metrics';
-
-/** Seven cells share one row, so their text cannot grow as far as other text does. */
-const CELL_FONT_SCALE = 1.2;
 
 interface WeekDayCellProps {
   date: string;
@@ -21,9 +19,10 @@ interface WeekDayCellProps {
 export function WeekDayCell({ date, minutes, isToday, onPress }: WeekDayCellProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatNumber, formatShortDate, formatShortWeekday } = useFormatter();
+  const { formatDuration, formatShortDate, formatShortWeekday } = useFormatter();
   const isWorked = minutes > 0;
-  const hours = t('common.hoursShort', { hours: formatNumber(Math.round(minutes / 6) / 10) });
+  const hours =
+    minutes % 60 === 0 ? t('common.hoursShort', { hours: minutes / 60 }) : formatDuration(minutes);
   const label = `${formatShortDate(date)}: ${isWorked ? hours : t('home.week.noShift')}`;
   const cellStyle = [
     styles.cell,
@@ -32,14 +31,14 @@ export function WeekDayCell({ date, minutes, isToday, onPress }: WeekDayCellProp
       borderColor: isToday ? colors.accent : colors.border,
     },
   ];
-  const textProps = { isCentered: true, maxFontSizeMultiplier: CELL_FONT_SCALE };
+  const textProps = { isCentered: true, maxFontSizeMultiplier: MAX_CELL_FONT_SCALE };
   const content = (
     <>
       <AppText variant="caption" {...textProps}>
         {formatShortWeekday(getWeekday(date))}
       </AppText>
       <AppText variant="title" color={isWorked ? 'accentText' : 'text'} {...textProps}>
-        {Number(date.slice(-2))}
+        {getDayOfMonth(date)}
       </AppText>
       {isWorked && (
         <AppText variant="caption" color="accentText" style={styles.hours} {...textProps}>
@@ -63,6 +62,7 @@ export function WeekDayCell({ date, minutes, isToday, onPress }: WeekDayCellProp
 const styles = StyleSheet.create({
   cell: {
     flex: 1,
+    alignSelf: 'stretch',
     minHeight: 68,
     paddingVertical: SPACING.xs,
     borderWidth: 1,

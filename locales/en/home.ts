@@ -48,7 +48,8 @@ export const home = {
   },
   monthCheck: {
     title: "Did {{month}}'s pay arrive?",
-    message: 'Check it against your hours at {{employer}}.',
+    message: 'Check it against your hours.',
+    messageWithEmployer: 'Check it against your hours at {{employer}}.',
   },
   week: { title: 'This week', noShift: 'no shift' },
   reminder: {

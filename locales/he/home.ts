@@ -51,7 +51,8 @@ export const home: HebrewTranslation<typeof english> = {
   },
   monthCheck: {
     title: 'השכר של {{month}} הגיע?',
-    message: 'כדאי להשוות אותו לשעות שלך אצל {{employer}}.',
+    message: 'כדאי להשוות אותו לשעות שלך.',
+    messageWithEmployer: 'כדאי להשוות אותו לשעות שלך אצל {{employer}}.',
   },
   week: { title: 'השבוע', noShift: 'אין משמרת' },
   reminder: {
