@@ -7,8 +7,7 @@ import { MonthSelector } from '@/components/common/MonthSelector';
 import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen } from '@/components/common/Screen';
 import { ShareEvidenceButton } from '@/components/evidence/ShareEvidenceButton';
-import { MonthCheckSection } from '@/components/pay/MonthCheckSection';
-import { PayslipView } from '@/components/pay/PayslipView';
+import { MonthCheckView } from '@/components/pay/MonthCheckView';
 import { RatesRetry } from '@/components/pay/RatesRetry';
 import { usePaidAmountForm } from '@/components/pay/usePaidAmountForm';
 import type { ScreenProps } from '@/constants/routes';
@@ -55,23 +54,15 @@ export function PayslipScreen({ navigation, route }: ScreenProps<'Payslip'>): Re
         month={month}
         firstMonth={getMonth(ledger.jobStart)}
         lastMonth={getMonth(today)}
-        onChange={(newMonth) =>
-          save(() => navigation.setParams({ month: newMonth, focusPaidAmount: false }))
-        }
+        onChange={(newMonth) => save(() => navigation.setParams({ month: newMonth }))}
       />
       {result.status === 'ok' ? (
-        <>
-          <PayslipView
-            payslip={result.value}
-            onOpenTopic={(topic) => navigation.navigate('Article', { topic })}
-          />
-          <MonthCheckSection
-            workplace={log.workplace}
-            monthPay={result.value}
-            form={paidAmountForm}
-            autoFocus={focusPaidAmount}
-          />
-        </>
+        <MonthCheckView
+          workplace={log.workplace}
+          payslip={result.value}
+          form={paidAmountForm}
+          focusPaidAmount={focusPaidAmount}
+        />
       ) : (
         <RatesRetry workplaceId={workplaceId} date={result.date} />
       )}

@@ -25,7 +25,9 @@ export const payslip = {
   working: {
     noExtra: '{{hours}}, with no extra pay',
     uncoveredDays: 'Unpaid, past your balance: {{days}}',
-    dayValue: 'A day is worth {{pay}} ÷ {{days}} ({{from}} to {{to}})',
+    dayValue: 'A day is worth {{pay}} ÷ {{days}}',
+    period: '({{from}} to {{to}})',
+    periodWithoutDaysOff: '({{from}} to {{to}}, without days off)',
     noShifts: 'No logged shifts to work out an average from',
     fewShifts: 'The value of a day rests on only a few shifts, so it is rough.',
   },

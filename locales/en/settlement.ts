@@ -23,7 +23,7 @@ export const settlement = {
     shortMonth: '{{month}}: {{gross}} − {{paid}} paid',
     noUnpaidTravel: 'No unpaid travel',
     severance: '{{monthlyPay}} a month × {{months}} ÷ 12',
-    monthlyPay: 'A month is worth {{pay}} ÷ {{days}} × 365 ÷ 12 ({{from}} to {{to}})',
+    monthlyPay: 'A month is worth {{pay}} ÷ {{days}} × 365 ÷ 12',
   },
   notesTitle: 'Good to know',
   notes: {
@@ -86,7 +86,7 @@ export const settlement = {
     vacationTakenBeforeHint: 'Paid vacation days you took here before your first logged shift.',
     readOnlyTitle: 'The job becomes read-only',
     readOnlyHint: 'You can still open its hours and payslips.',
-    savedTitle: 'The settlement is saved',
+    savedTitle: 'We save this settlement',
     savedHint: 'Nothing is sent to your employer.',
     reopenTitle: 'You can undo this',
     reopenHint: 'Deleting the settlement reopens the job.',
@@ -104,7 +104,7 @@ export const settlement = {
     changedTitle: 'Your records changed since this was saved',
     changedMessage:
       'They now add up to {{total}}. To save the new figures, delete the settlement and end the job again.',
-    payHistoryHint: 'Each month against what you were paid',
+    payHistoryHint: "Check each month's pay",
     helpBody:
       'My job at {{employer}} ended on {{endDate}} ({{ending}}). Shiftworth estimates that I may be owed {{total}}.',
     delete: 'Delete settlement',

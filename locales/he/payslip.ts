@@ -28,7 +28,9 @@ export const payslip: HebrewTranslation<typeof english> = {
   working: {
     noExtra: '{{hours}}, בלי תוספת תשלום',
     uncoveredDays: 'ללא תשלום, מעבר ליתרה שלך: {{days}}',
-    dayValue: 'שווי יום: {{pay}} חלקי {{days}} ({{from}} עד {{to}})',
+    dayValue: 'שווי יום: {{pay}} חלקי {{days}}',
+    period: '({{from}} עד {{to}})',
+    periodWithoutDaysOff: '({{from}} עד {{to}}, בלי ימי היעדרות)',
     noShifts: 'אין משמרות רשומות שאפשר לחשב מהן ממוצע',
     fewShifts: 'שווי היום מבוסס על מעט משמרות, ולכן זו הערכה גסה.',
   },

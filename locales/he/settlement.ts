@@ -23,10 +23,10 @@ export const settlement: HebrewTranslation<typeof english> = {
   working: {
     unpaidMonth: '{{month}}: {{amount}}, בהנחה שלא שולם',
     noUnpaidMonths: 'אין חודשים שלא שולמו',
-    shortMonth: '{{month}}: {{gross}} פחות {{paid}} ששולמו',
+    shortMonth: '{{month}}: שולמו {{paid}} מתוך {{gross}}',
     noUnpaidTravel: 'אין נסיעות שלא שולמו',
     severance: '{{monthlyPay}} לחודש × {{months}} חלקי 12',
-    monthlyPay: 'שווי חודש: {{pay}} חלקי {{days}}, כפול 365, חלקי 12 ({{from}} עד {{to}})',
+    monthlyPay: 'שווי חודש: {{pay}} חלקי {{days}}, כפול 365, חלקי 12',
   },
   notesTitle: 'כדאי לדעת',
   notes: {
@@ -107,7 +107,7 @@ export const settlement: HebrewTranslation<typeof english> = {
     changedTitle: 'הרישומים שלך השתנו מאז השמירה',
     changedMessage:
       'עכשיו הסכום הוא {{total}}. כדי לשמור את החישוב החדש צריך למחוק את גמר החשבון ולסיים את העבודה שוב.',
-    payHistoryHint: 'כל חודש מול מה שקיבלת',
+    payHistoryHint: 'בדיקת השכר של כל חודש',
     helpBody:
       'העבודה שלי אצל {{employer}} הסתיימה ב־{{endDate}} ({{ending}}). לפי ההערכה באפליקציה ייתכן שמגיעים לי {{total}}.',
     delete: 'מחיקת גמר החשבון',

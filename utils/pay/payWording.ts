@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { countDays } from '@/domain/calendar';
 import type { ArticleTopic } from '@/domain/records/article';
 import type { Average, TravelPart } from '@/domain/records/settlement';
 import type { Formatter } from '../formatter';
@@ -40,14 +41,17 @@ export function describeAverage(
   { window }: Average,
   t: TFunction,
   formatter: Formatter,
-): string {
+): string[] {
   if (!window) {
-    return t('payslip.working.noShifts');
+    return [t('payslip.working.noShifts')];
   }
-  return t(key, {
-    pay: formatter.formatMoney(window.pay),
-    days: describeDays(window.days, t, formatter),
-    from: formatter.formatDate(window.from),
-    to: formatter.formatDate(window.to),
-  });
+  const { from, to, pay, days } = window;
+  const periodKey = days < countDays(from, to) ? 'periodWithoutDaysOff' : 'period';
+  return [
+    t(key, { pay: formatter.formatMoney(pay), days: describeDays(days, t, formatter) }),
+    t(`payslip.working.${periodKey}`, {
+      from: formatter.formatDate(from),
+      to: formatter.formatDate(to),
+    }),
+  ];
 }

@@ -53,7 +53,7 @@ function describeLeavePart(part: LeavePart, t: TFunction, formatter: Formatter):
     const days = describeDays(part.days - coveredPcts.length, t, formatter);
     working.push(t('payslip.working.uncoveredDays', { days }));
   }
-  working.push(describeAverage('payslip.working.dayValue', dayValue, t, formatter));
+  working.push(...describeAverage('payslip.working.dayValue', dayValue, t, formatter));
   if (isBasedOnFewShifts(dayValue)) {
     working.push(t('payslip.working.fewShifts'));
   }

@@ -64,7 +64,7 @@ function describeWorking(working: SettlementWorking, t: TFunction, formatter: Fo
     case 'notice':
       return [
         describeDailyPay({ days: working.days, perDay: working.dayValue.value }, t, formatter),
-        describeAverage('payslip.working.dayValue', working.dayValue, t, formatter),
+        ...describeAverage('payslip.working.dayValue', working.dayValue, t, formatter),
       ];
     case 'severance':
       return [
@@ -72,7 +72,7 @@ function describeWorking(working: SettlementWorking, t: TFunction, formatter: Fo
           monthlyPay: formatMoney(working.monthlyPay.value),
           months: describeMonths(working.months, t, formatter),
         }),
-        describeAverage('settlement.working.monthlyPay', working.monthlyPay, t, formatter),
+        ...describeAverage('settlement.working.monthlyPay', working.monthlyPay, t, formatter),
       ];
     case 'travel':
       return working.parts.length === 0
