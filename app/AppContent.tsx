@@ -1,6 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
-import { CrashBoundary } from '@/components/common/CrashBoundary';
 import { RecoveryScreen } from '@/components/common/RecoveryScreen';
 import { ToastProvider } from '@/components/common/ToastProvider';
 import { useServices } from '@/context/ServicesContext';
@@ -39,11 +38,9 @@ export function AppContent(): ReactNode {
         <RecoveryScreen cause="storageUnreadable" onRetry={() => dispatch(loadStoredData())} />
       ) : (
         // The key discards all screens and toasts when the user changes.
-        <CrashBoundary key={userId} crashReporter={crashReporter}>
-          <ToastProvider>
-            <RootNavigator />
-          </ToastProvider>
-        </CrashBoundary>
+        <ToastProvider key={userId}>
+          <RootNavigator />
+        </ToastProvider>
       )}
     </PreferencesProvider>
   );

@@ -1,9 +1,9 @@
 import { Component, type ReactNode } from 'react';
 import type { CrashReporter } from '@/services/device/types';
-import { RecoveryScreen } from './RecoveryScreen';
 
 interface CrashBoundaryProps {
   crashReporter: CrashReporter;
+  renderFallback: (retry: () => void) => ReactNode;
   children: ReactNode;
 }
 
@@ -25,7 +25,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundarySt
 
   render(): ReactNode {
     if (this.state.hasCrashed) {
-      return <RecoveryScreen cause="crash" onRetry={() => this.setState({ hasCrashed: false })} />;
+      return this.props.renderFallback(() => this.setState({ hasCrashed: false }));
     }
     return this.props.children;
   }
