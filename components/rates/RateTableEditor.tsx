@@ -61,6 +61,8 @@ export function RateTableEditor({ title, table, isNew }: RateTableEditorProps): 
   if (isDeleted) {
     return <NotFoundScreen title={title} />;
   }
+  // A new table is a copy of the last, so one must remain.
+  const isDeletable = row !== undefined && row.validFrom > today && tables.length > 1;
   const [affectedFrom] = [validFrom, row?.validFrom ?? validFrom].sort();
   if (reviewedTable) {
     return (
@@ -86,8 +88,7 @@ export function RateTableEditor({ title, table, isNew }: RateTableEditorProps): 
       submitIcon="arrow-forward"
       isClosing={isClosing}
       headerAction={
-        row &&
-        row.validFrom > today && (
+        isDeletable && (
           <DeleteRowButton
             label={t('rates.delete')}
             question={t('rates.deleteQuestion')}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
-import { isOverYearOld, sortNewestFirst } from '@/domain/rateTables/tableStatus';
+import { hasYearOldWages, sortNewestFirst } from '@/domain/rateTables/tableStatus';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClock';
@@ -22,7 +22,7 @@ export function RateTableReminders(): ReactNode {
   const date = formatDate(newestTable.validFrom);
   return (
     <>
-      {isOverYearOld(newestTable, today) && (
+      {hasYearOldWages(newestTable, today) && (
         <Banner
           tone="danger"
           title={t('staff.outdatedRates.title')}

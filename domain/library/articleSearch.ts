@@ -4,9 +4,7 @@ import { replacePlaceholders } from './placeholders';
 import { extractPlainText } from './plainText';
 
 const TITLE_BOOST = 3;
-const FUZZY_OPTIONS = { fuzzy: 0.25, maxFuzzy: 2 };
-/** Results below this share of the best score matched only a query's common words. */
-const MIN_RELATIVE_SCORE = 0.2;
+const FUZZY_OPTIONS = { fuzzy: 0.3, maxFuzzy: 2 };
 
 /** Vowel points, apostrophes, and the quotation marks inside Hebrew abbreviations. */
 const IGNORED_CHARACTERS = /[\u0591-\u05BD\u05BF-\u05C7'"’׳״]/g;
@@ -22,6 +20,18 @@ function splitWords(text: string): string[] {
     .replace(IGNORED_CHARACTERS, '')
     .replace(/[ךםןףץ]/g, (letter) => MEDIAL_LETTERS[FINAL_LETTERS.indexOf(letter)]);
   return normalizedText.match(WORD_PATTERN) ?? [];
+}
+
+/** Every title is a question, so its question words would outweigh the word that matters. */
+const STOP_WORDS = new Set(
+  splitWords(`a am an are at can do does for get how i if in is it many me much my of on should the
+    to what when who איך אם אני אפשר את האם זה יש כמה לי מגיע מגיעה מגיעים מה מותר מי מתי על של שלי`),
+);
+
+function listKeywords(query: string): string[] {
+  const words = splitWords(query);
+  const keywords = words.filter((word) => !STOP_WORDS.has(word));
+  return keywords.length > 0 ? keywords : words;
 }
 
 /** `word`, then each form left by removing one more Hebrew prefix: והשכר, השכר, שכר. */
@@ -68,11 +78,7 @@ export function createArticleSearch(articles: readonly Article[]): (query: strin
   let cachedIndex: MiniSearch | undefined;
   return (query) => {
     const index = (cachedIndex ??= buildIndex(articles));
-    const results = index.search({
-      queries: splitWords(query).map((word) => createWordQuery(index, word)),
-    });
-    return results
-      .filter(({ score }) => score >= results[0].score * MIN_RELATIVE_SCORE)
-      .map(({ id }) => articles[id]);
+    const queries = listKeywords(query).map((word) => createWordQuery(index, word));
+    return index.search({ queries }).map(({ id }) => articles[id]);
   };
 }

@@ -1,9 +1,13 @@
 import { addMonths } from '../calendar';
 import type { RateTable } from '../records/rateTable';
 
-/** An unconfirmed copy of `table` that starts on the next 1 April, when the minimum wage changes. */
+/** The first 1 April after `table` starts. The minimum wage changes on that date every year. */
+export function getNextWageChangeDate({ validFrom }: RateTable): string {
+  const sameYearApril = `${validFrom.slice(0, 4)}-04-01`;
+  return sameYearApril > validFrom ? sameYearApril : addMonths(sameYearApril, 12);
+}
+
+/** An unconfirmed copy of `table` that starts at the next wage change. */
 export function draftNextTable(table: RateTable): RateTable {
-  const sameYearApril = `${table.validFrom.slice(0, 4)}-04-01`;
-  const validFrom = sameYearApril > table.validFrom ? sameYearApril : addMonths(sameYearApril, 12);
-  return { ...table, validFrom, confirmedOn: null };
+  return { ...table, validFrom: getNextWageChangeDate(table), confirmedOn: null };
 }

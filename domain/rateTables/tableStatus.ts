@@ -1,6 +1,6 @@
-import { addMonths } from '../calendar';
 import { findRateTable } from '../rates';
 import type { RateTable } from '../records/rateTable';
+import { getNextWageChangeDate } from './nextTable';
 
 export type RateTableStatus = 'past' | 'inForce' | 'future';
 
@@ -19,7 +19,7 @@ export function sortNewestFirst<Table extends RateTable>(tables: readonly Table[
   return [...tables].sort((first, second) => second.validFrom.localeCompare(first.validFrom));
 }
 
-/** The minimum wage changes yearly, so a table needs a successor from its first anniversary. */
-export function isOverYearOld(table: RateTable, today: string): boolean {
-  return addMonths(table.validFrom, 12) <= today;
+/** A table that starts in mid-year repeats the previous April's wages, so it ages with them. */
+export function hasYearOldWages(table: RateTable, today: string): boolean {
+  return getNextWageChangeDate(table) <= today;
 }

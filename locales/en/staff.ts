@@ -7,7 +7,8 @@ export const staff = {
   },
   outdatedRates: {
     title: 'The newest rates are over a year old',
-    message: 'They began on {{date}}, and the minimum wage changes every 1 April. Add a table.',
+    message:
+      'The minimum wage changes every 1 April, and the last table is from {{date}}. Add a new one.',
   },
   unconfirmedRates: {
     title: 'The newest rates are unconfirmed',

@@ -3,7 +3,7 @@ import type { HebrewTranslation } from '../translation';
 
 export const library: HebrewTranslation<typeof english> = {
   search: 'חיפוש בספרייה',
-  searchPlaceholder: 'חיפוש: טיפים, הפסקה, חגים…',
+  searchPlaceholder: 'חיפוש, למשל טיפים או הפסקה',
   categories: {
     all: 'הכול',
     starting: 'תחילת עבודה',
