@@ -60,6 +60,8 @@ export function MonthEntryList({
       data={listLogEntries(log, monthStart, monthEnd)}
       keyExtractor={(entry) => entry.record.id}
       renderItem={({ item }) => renderEntry(item)}
+      // Swipeable rows are slow to mount, and the default window would mount the whole month.
+      windowSize={3}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyMonth log={log} month={month} />}
       ListFooterComponent={

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ShiftAlertBadge } from '@/components/alerts/ShiftAlertBadge';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
@@ -53,7 +54,7 @@ export function ShiftCard({
       trailing={pay && <AppText variant="strong">{formatMoney(pay.amount)}</AppText>}
     >
       {shift.note ? (
-        <AppText variant="detail" color="text" hasOwnDirection>
+        <AppText variant="detail" color="text" hasOwnDirection style={styles.note}>
           {shift.note}
         </AppText>
       ) : null}
@@ -68,3 +69,7 @@ export function ShiftCard({
     </DatedCard>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useAppTheme } from '@/context/AppThemeContext';
-import { CORNER_RADIUS, SPACING } from '@/theme/metrics';
+import { CORNER_RADIUS } from '@/theme/metrics';
 
 const ACTION_WIDTH = 92;
 
@@ -70,7 +70,7 @@ export function SwipeToDelete({ onPress, onDelete, children }: SwipeToDeleteProp
 }
 
 const styles = StyleSheet.create({
-  actionArea: { width: ACTION_WIDTH, paddingHorizontal: SPACING.xs },
+  actionArea: { width: ACTION_WIDTH },
   action: {
     flex: 1,
     alignItems: 'center',

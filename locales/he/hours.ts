@@ -57,7 +57,7 @@ export const hours: HebrewTranslation<typeof english> = {
     breakMin: 'הפסקה ללא תשלום (דקות)',
     breakLength: '{{minutes}} דק׳ הפסקה',
     note: 'הערה',
-    notePlaceholder: 'לא חובה, למשל "ביקשו שאשאר"',
+    notePlaceholder: 'לא חובה. למשל: ביקשו שאשאר',
     paidHours: 'זמן בתשלום: {{duration}}',
     endsNextDay: 'מסתיימת למחרת.',
     clocksBack: 'השעון זז אחורה במשמרת הזו, ולכן יש בה עוד שעה.',
