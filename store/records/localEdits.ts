@@ -3,6 +3,7 @@ import { LIMITS } from '@/domain/limits';
 import { leaveContentSchema } from '@/domain/records/leave';
 import { getMonthCheckId, monthCheckContentSchema } from '@/domain/records/monthCheck';
 import {
+  getParentId,
   RECORD_KINDS,
   type RecordKind,
   type SyncedRecord,
@@ -15,7 +16,6 @@ import { AppError } from '@/services/appError';
 import { parseInput } from '../parseInput';
 import {
   enqueueRows,
-  getParentId,
   getRows,
   type RunningClock,
   runningClockSchema,

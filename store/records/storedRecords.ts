@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { REFUSAL_REASONS, type RefusalReason } from '@/domain/api/sync';
-import { RECORD_KINDS, type RecordKind, type SyncedRecord } from '@/domain/records/recordKinds';
+import {
+  getParentId,
+  RECORD_KINDS,
+  type RecordKind,
+  type SyncedRecord,
+} from '@/domain/records/recordKinds';
 
 type RecordRows = { [Kind in RecordKind]: SyncedRecord<Kind>[] };
 
@@ -74,11 +79,6 @@ export function getRows(records: StoredRecords, kind: RecordKind): SyncedRecord[
 
 export function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
-}
-
-/** Undefined for a workplace and for a tombstone. */
-export function getParentId(row: SyncedRecord): string | undefined {
-  return 'workplaceId' in row ? row.workplaceId : undefined;
 }
 
 /** Inserts `changedRows`, or replaces the rows that have their ids. */

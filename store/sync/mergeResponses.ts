@@ -1,10 +1,14 @@
 import type { EndpointResponse } from '@/domain/api/endpoint';
 import type { syncEndpoint, WriteResult } from '@/domain/api/sync';
-import { RECORD_KINDS, type RecordKind, type SyncedRecord } from '@/domain/records/recordKinds';
+import {
+  getParentId,
+  RECORD_KINDS,
+  type RecordKind,
+  type SyncedRecord,
+} from '@/domain/records/recordKinds';
 import { isNewerWrite } from '@/domain/records/syncMetadata';
 import {
   enqueueRows,
-  getParentId,
   getRows,
   indexById,
   type StoredRecords,

@@ -1,14 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RefusalReason } from '@/domain/api/sync';
-import { RECORD_KINDS, type SyncedRecord } from '@/domain/records/recordKinds';
+import { getParentId, RECORD_KINDS, type SyncedRecord } from '@/domain/records/recordKinds';
 import type { ErrorState } from '../errorState';
 import { selectHasDownloadedRecords, selectStoredRecords } from '../records/recordsSlice';
-import {
-  getParentId,
-  getRows,
-  type StoredRecords,
-  type TaggedRecord,
-} from '../records/storedRecords';
+import { getRows, type StoredRecords, type TaggedRecord } from '../records/storedRecords';
 import type { RootState } from '../types';
 
 export type SyncStatus = 'backedUp' | 'waiting' | 'syncing' | 'offline' | 'refused';
