@@ -1,19 +1,6 @@
-import {
-  and,
-  between,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  ilike,
-  isNull,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
-import { getBoundsOfDistance, isPointWithinRadius } from 'geolib';
+import { and, desc, eq, ilike, or, type SQL, sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import type { adEndpoints, staffAdEndpoints } from '@/domain/api/ads';
+import type { staffAdEndpoints } from '@/domain/api/ads';
 import type { Page } from '@/domain/api/pagination';
 import type { JobAd, JobAdContent } from '@/domain/records/jobAd';
 import { NOW } from '@/server/db/columns';
@@ -22,52 +9,9 @@ import { filterByVersion, throwUpdateFailure } from '@/server/db/optimisticLock'
 import { createPage, filterAfterCursor, PAGE_QUERY_LIMIT } from '@/server/db/pagination';
 import { ApiError } from '@/server/http/apiError';
 import { normalizePhone } from '@/server/messaging/contacts';
-import { getTodayInIsrael } from '@/server/time';
-import { jobAds } from './tables';
+import { adColumns, jobAds } from './tables';
 
-type BoardQuery = z.output<typeof adEndpoints.list.query>;
 type SearchQuery = z.output<typeof staffAdEndpoints.search.query>;
-
-/** Rounding to 0.1° moves a position by up to 0.05° on each axis, which is under 7.9 km. */
-const ROUNDING_MARGIN_KM = 8;
-
-const { createdAt: createdAtColumn, ...adColumns } = getTableColumns(jobAds);
-
-async function selectLiveAds(
-  db: Executor,
-  { type, minWage }: BoardQuery,
-  areaFilter?: SQL,
-): Promise<JobAd[]> {
-  return db
-    .select(adColumns)
-    .from(jobAds)
-    .where(
-      and(
-        eq(jobAds.status, 'published'),
-        or(isNull(jobAds.expiresOn), gte(jobAds.expiresOn, getTodayInIsrael())),
-        type && eq(jobAds.type, type),
-        minWage ? gte(jobAds.hourlyWage, minWage) : undefined,
-        areaFilter,
-      ),
-    )
-    .orderBy(desc(jobAds.publishedAt), jobAds.id);
-}
-
-/** Has no row limit: ranking runs on the phone, so any ad in range could rank first. */
-export async function listLiveAds(db: Executor, query: BoardQuery): Promise<JobAd[]> {
-  if (query.lat === undefined || query.lng === undefined) {
-    return selectLiveAds(db, query);
-  }
-  const center = { lat: query.lat, lng: query.lng };
-  const radiusMeters = (query.radiusKm + ROUNDING_MARGIN_KM) * 1000;
-  const [southWest, northEast] = getBoundsOfDistance(center, radiusMeters);
-  const ads = await selectLiveAds(
-    db,
-    query,
-    between(jobAds.lat, southWest.latitude, northEast.latitude),
-  );
-  return ads.filter((ad) => isPointWithinRadius(ad, center, radiusMeters));
-}
 
 function filterByText(search: string, searchCity: string | undefined): SQL | undefined {
   const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
@@ -82,16 +26,16 @@ export async function searchAds(
   { search, searchCity, status, cursor }: SearchQuery,
 ): Promise<Page<JobAd>> {
   const rows = await db
-    .select({ ad: adColumns, createdAt: createdAtColumn })
+    .select({ ad: adColumns, createdAt: jobAds.createdAt })
     .from(jobAds)
     .where(
       and(
         search ? filterByText(search, searchCity) : undefined,
         status && eq(jobAds.status, status),
-        filterAfterCursor(createdAtColumn, jobAds.id, cursor),
+        filterAfterCursor(jobAds.createdAt, jobAds.id, cursor),
       ),
     )
-    .orderBy(desc(createdAtColumn), desc(jobAds.id))
+    .orderBy(desc(jobAds.createdAt), desc(jobAds.id))
     .limit(PAGE_QUERY_LIMIT);
   const { items, nextCursor } = createPage(rows, (row) => [row.createdAt, row.ad.id]);
   return { items: items.map((row) => row.ad), nextCursor };

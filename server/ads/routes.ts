@@ -2,10 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import { adEndpoints, staffAdEndpoints } from '@/domain/api/ads';
 import { addRoute } from '@/server/http/addRoute';
 import type { ServerContext } from '@/server/serverContext';
-import { createAd, getAd, listLiveAds, searchAds, updateAd } from './adQueries';
+import { createAd, getAd, searchAds, updateAd } from './adQueries';
+import { createLiveAdReader, filterBoard } from './jobBoard';
 
 export function addAdRoutes(app: FastifyInstance, { db }: ServerContext): void {
-  addRoute(app, adEndpoints.list, ({ query }) => listLiveAds(db, query));
+  const listLiveAds = createLiveAdReader(db);
+  addRoute(app, adEndpoints.list, async ({ query }) => filterBoard(await listLiveAds(), query));
 }
 
 export function addStaffAdRoutes(app: FastifyInstance, { db }: ServerContext): void {

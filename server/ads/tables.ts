@@ -1,3 +1,4 @@
+import { getTableColumns } from 'drizzle-orm';
 import {
   date,
   doublePrecision,
@@ -42,3 +43,7 @@ export const jobAds = pgTable(
     index('job_ads_created_index').on(table.createdAt, table.id),
   ],
 );
+
+// `createdAt` only orders the staff search, and is not part of a `JobAd`.
+const { createdAt, ...adColumns } = getTableColumns(jobAds);
+export { adColumns };

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { User } from '@/domain/records/user';
 import { addSecondsToNow, NOW } from '@/server/db/columns';
@@ -11,6 +12,8 @@ import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '@/server/time';
 import { sessions } from './tables';
 
 const TOKEN_BYTES = 32;
+/** A larger burst is spread over several pool connections. */
+const MAX_TOKENS_PER_QUERY = 16;
 const LIFETIME_SECONDS = { teen: 90 * SECONDS_PER_DAY, staff: 7 * SECONDS_PER_DAY };
 const DELETED_ACCOUNT_RETENTION_SECONDS = 30 * SECONDS_PER_DAY;
 /** The expiry slides at most this often, so most requests write nothing. */
@@ -42,27 +45,43 @@ export async function createSession(db: Executor, user: User): Promise<string> {
 
 /** Returns a function that resolves a bearer token to its session and slides its expiry. */
 export function createAuthenticator(db: Executor): (token: string) => Promise<Session> {
-  const selectSession = db
+  const selectSessions = db
     .select({
-      expiresAt: sessions.expiresAt,
+      tokenHash: sessions.tokenHash,
+      remainingSeconds: sql<number>`date_part('epoch', ${sessions.expiresAt} - ${NOW})`,
       epoch: CURRENT_EPOCH,
       user: { id: users.id, role: users.role, rev: users.rev },
     })
     .from(sessions)
     .leftJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, NOW)))
-    .prepare('select_session');
+    .where(
+      and(
+        sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
+        gt(sessions.expiresAt, NOW),
+      ),
+    )
+    .prepare('select_sessions');
+
+  // Requests that arrive in the same event loop iteration share one query. Nothing is cached, so
+  // a sign-out or role change applies at once on every instance.
+  const sessionLoader = new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await selectSessions.execute({ tokenHashes });
+      const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+      return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash));
+    },
+    { cache: false, maxBatchSize: MAX_TOKENS_PER_QUERY, batchScheduleFn: setImmediate },
+  );
 
   return async (token) => {
     const tokenHash = hashToken(token);
-    const [session] = await selectSession.execute({ tokenHash });
+    const session = await sessionLoader.load(tokenHash);
     if (!session) {
       throw new ApiError('unauthorized', 'The bearer token is unknown or expired');
     }
     const { id: userId, role, rev } = requireAccount(session.user);
 
-    const remainingSeconds = (Date.parse(session.expiresAt) - Date.now()) / 1000;
-    if (remainingSeconds < LIFETIME_SECONDS[role] - RENEWAL_INTERVAL_SECONDS) {
+    if (session.remainingSeconds < LIFETIME_SECONDS[role] - RENEWAL_INTERVAL_SECONDS) {
       await db
         .update(sessions)
         .set({ expiresAt: addSecondsToNow(LIFETIME_SECONDS[role]) })

@@ -3,6 +3,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { destination } from 'pino';
 import { LIMITS } from '@/domain/limits';
 import type { Settings } from '@/server/settings';
 import { SECONDS_PER_DAY } from '@/server/time';
@@ -26,7 +27,11 @@ function dropContentTypeOfEmptyBody({ headers }: FastifyRequest): void {
 /** Creates the Fastify instance with its cross-cutting behaviour and no routes. */
 export function createApp(settings: Settings): FastifyInstance {
   const app = fastify({
-    logger: { level: settings.LOG_LEVEL, serializers: { err: serializeError } },
+    logger: {
+      level: settings.LOG_LEVEL,
+      serializers: { err: serializeError },
+      stream: destination({ sync: false }),
+    },
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.requestBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -59,7 +64,8 @@ export function createApp(settings: Settings): FastifyInstance {
     done();
   });
 
-  app.register(helmet);
+  // The server returns only JSON, to which a content security policy does not apply.
+  app.register(helmet, { contentSecurityPolicy: false });
   // Any origin is safe: requests authenticate with a bearer token, never with cookies.
   app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { RefusalReason, WriteResult } from '@/domain/api/sync';
 import { LIMITS } from '@/domain/limits';
 import {
+  getParentId,
   type RecordKind,
   type SyncedRecord,
   syncedRecordSchemas,
@@ -35,10 +36,6 @@ const itemIdSchema = z.object({ id: z.string() }).catch({ id: '' });
 export function parseItem(kind: RecordKind, item: unknown): WriteItem {
   const { data: record } = syncedRecordSchemas[kind].safeParse(item);
   return record ? { id: record.id, record } : itemIdSchema.parse(item);
-}
-
-export function getParentId(record: SyncedRecord): string | undefined {
-  return 'workplaceId' in record ? record.workplaceId : undefined;
 }
 
 function isLiveShift(kind: RecordKind, record: SyncedRecord | undefined): record is Shift {

@@ -1,9 +1,9 @@
 import { validate as isUuid } from 'uuid';
 import type { WriteResult } from '@/domain/api/sync';
-import type { RecordKind, SyncedRecord } from '@/domain/records/recordKinds';
+import { getParentId, type RecordKind, type SyncedRecord } from '@/domain/records/recordKinds';
 import { type Database, runTransaction } from '@/server/db/database';
 import { lockUser } from '@/server/me/accounts';
-import { getParentId, mergeItems, parseItem, type WriteItem } from './mergeItems';
+import { mergeItems, parseItem, type WriteItem } from './mergeItems';
 import { prepareWriteQueries, type WriteQueries } from './writeQueries';
 
 type WriteResults = WriteResult<SyncedRecord>[];

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { computeDestinationPoint } from 'geolib';
 import { adEndpoints, staffAdEndpoints } from '@/domain/api/ads';
 import { PAGE_SIZE } from '@/domain/api/pagination';
+import { createApiCaller } from './support/apiCaller';
 import { buildAd } from './support/builders';
 import { setUpTestServer, type TestUser } from './support/testServer';
 
@@ -51,6 +52,16 @@ describe('the board', () => {
       await createAd({ lat: latitude, lng: longitude });
     }
     expect(await listBoard({ lat: 29.5, lng: 34.9, radiusKm: 10 })).toHaveLength(8);
+  });
+
+  test("an edit or closure on one instance shows at once on another's board", async () => {
+    const otherInstance = createApiCaller(await server.startInstance(), teen.token);
+    const ad = await createAd();
+    expect(await otherInstance.sendRequest(adEndpoints.list)).toEqual([ad]);
+    const edited = await updateAd(ad, { hourlyWage: 40 });
+    expect(await otherInstance.sendRequest(adEndpoints.list)).toEqual([edited]);
+    await updateAd(edited, { status: 'closed' });
+    expect(await otherInstance.sendRequest(adEndpoints.list)).toEqual([]);
   });
 
   test('ads beyond the widened radius are left out', async () => {

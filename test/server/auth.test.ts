@@ -119,6 +119,18 @@ describe('sessions', () => {
     expect(await secondPhone.sendRequest(meEndpoints.get)).toMatchObject({ contact });
   });
 
+  test('parallel requests each get their own account', async () => {
+    const teens = await Promise.all(Array.from({ length: 20 }, () => server.signIn()));
+    await teens[0].sendRequest(signOut);
+    const bodies = await Promise.all(
+      teens.map(async (teen) => (await teen.fetchResponse(meEndpoints.get)).json()),
+    );
+    expect(bodies).toMatchObject([
+      { code: 'unauthorized' },
+      ...teens.slice(1).map((teen) => teen.user),
+    ]);
+  });
+
   test('an expired token is refused', async () => {
     const teen = await server.signIn();
     await setSessionExpiry(teen.user.id, '-1 second');
