@@ -9,17 +9,20 @@ import { Button } from '@/components/common/Button';
 import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/constants/routes';
+import { isExpired } from '@/domain/board/expiry';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useToday } from '@/hooks/useClock';
 import { selectAds } from '@/store/caches/cachesSlice';
 
 export function AdDetailScreen({ route, navigation }: ScreenProps<'AdDetail'>): ReactNode {
   const { t } = useTranslation();
   const { adId } = route.params;
   const ad = useAppSelector(selectAds).find(({ id }) => id === adId);
+  const today = useToday();
   const application = useApplication(adId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  if (!ad) {
+  if (!ad || isExpired(ad, today)) {
     return <NotFoundScreen title={t('board.ad.title')} />;
   }
   return (

@@ -78,9 +78,9 @@ export function QuestionsSheet({ ad, isVisible, onClose }: QuestionsSheetProps):
       onClose={onClose}
       footer={footer}
     >
+      <Banner tone="info" icon="shield-checkmark-outline" message={t('board.questions.safety')} />
       <AppText color="mutedText">{t('board.questions.intro')}</AppText>
       <QuestionChecklist checkedIds={checkedIds} onChange={setCheckedIds} />
-      <Banner tone="info" icon="shield-checkmark-outline" message={t('board.questions.safety')} />
     </BottomSheet>
   );
 }

@@ -2,17 +2,17 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Column } from '@/components/common/Layout';
+import { LoadingState } from '@/components/common/LoadingState';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
 import { ScreenList } from '@/components/common/ScreenList';
+import { useMinimumWage } from '@/components/jobs/useMinimumWage';
 import { type BoardFilters, rankAds } from '@/domain/board/ranking';
 import { getAge } from '@/domain/calendar';
-import { findMinimumWage } from '@/domain/rates';
 import type { Coordinates } from '@/domain/records/fields';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
 import { useBirthDate, useUser } from '@/hooks/useUser';
-import { selectRateTables } from '@/store/caches/cachesSlice';
 import { selectIsOnline } from '@/store/sync/syncSelectors';
 import { BoardFilterBar } from './BoardFilterBar';
 import { NoMatchingAds } from './NoMatchingAds';
@@ -26,9 +26,8 @@ const RENDER_WINDOW_SIZE = 5;
 export function RankedAdList({ origin }: { origin: Coordinates }): ReactNode {
   const { t } = useTranslation();
   const { prefTypes, minWage, maxDistanceKm } = useUser();
-  const birthDate = useBirthDate();
-  const today = useToday();
-  const rateTables = useAppSelector(selectRateTables);
+  const age = getAge(useBirthDate(), useToday());
+  const legalMinimumWage = useMinimumWage();
   const isOnline = useAppSelector(selectIsOnline);
   const [filters, setFilters] = useState<BoardFilters>({
     maxDistanceKm,
@@ -41,8 +40,6 @@ export function RankedAdList({ origin }: { origin: Coordinates }): ReactNode {
   const { locatedAds, status, refetch } = useNearbyAds(origin, radiusKm);
   const refresh = useAsyncAction(refetch);
 
-  const age = getAge(birthDate, today);
-  const legalMinimumWage = findMinimumWage(rateTables, birthDate, today);
   const rankedAds = rankAds(locatedAds, filters, { prefTypes, minWage, legalMinimumWage });
   const isShowingCache = status.error !== null && locatedAds.length > 0;
   const isUpToDate = status.fetchedAt !== null && !status.isLoading && !status.error;
@@ -82,6 +79,7 @@ export function RankedAdList({ origin }: { origin: Coordinates }): ReactNode {
           )}
         </>
       }
+      ListFooterComponent={status.isLoading && rankedAds.length > 0 ? <LoadingState /> : null}
       ListEmptyComponent={
         isUpToDate || isShowingCache ? (
           <NoMatchingAds filters={filters} onChange={changeFilters} />

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { FormScreen } from '@/components/common/form/FormScreen';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { EditConflictDialog } from '@/components/staff/EditConflictDialog';
+import { LanguageTabs } from '@/components/staff/LanguageTabs';
 import { useVersionedSave } from '@/components/staff/useVersionedSave';
 import { useShowToast } from '@/context/ToastContext';
 import { listQuestionsIn } from '@/domain/board/questions';
-import { type Language, LANGUAGES } from '@/domain/records/fields';
+import type { Language } from '@/domain/records/fields';
 import type { Question } from '@/domain/records/question';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useReplaceQuestionsMutation } from '@/store/api/staffBoardApi';
@@ -70,12 +70,7 @@ export function QuestionsEditor({
       form={form}
       onSubmit={(values) => submit(toTexts(values.questions))}
     >
-      <SegmentedControl
-        label={t('staffAds.questions.language')}
-        options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
-        value={language}
-        onChange={requestLanguage}
-      />
+      <LanguageTabs value={language} onChange={requestLanguage} />
       <AppText color="mutedText">{t('staffAds.questions.intro')}</AppText>
       <QuestionFields control={form.control} language={language} />
       <EditConflictDialog {...dialogProps} />

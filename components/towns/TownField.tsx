@@ -19,9 +19,12 @@ export function TownField<Values extends FieldValues, Output>({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const city: string = field.value;
 
-  function selectTown(town: Town): void {
-    field.onChange(town.names.en);
-    onSelect?.(town);
+  function selectCity(selectedCity: string): void {
+    field.onChange(selectedCity);
+    const town = findTown(selectedCity);
+    if (town) {
+      onSelect?.(town);
+    }
   }
 
   return (
@@ -37,8 +40,8 @@ export function TownField<Values extends FieldValues, Output>({
       <TownSheet
         title={label}
         isVisible={isSheetOpen}
-        selectedTown={findTown(city)}
-        onSelect={selectTown}
+        selectedCity={city}
+        onSelect={selectCity}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -8,22 +8,22 @@ import { RadioGroup } from '@/components/common/RadioGroup';
 import { LIMITS } from '@/domain/limits';
 import { useLanguage } from '@/hooks/useLanguage';
 import { searchTowns } from '@/utils/towns/searchTowns';
-import type { Town } from '@/utils/towns/towns';
 
 const MAX_RESULTS = 20;
 
 interface TownSheetProps {
   title: string;
   isVisible: boolean;
-  selectedTown: Town | undefined;
-  onSelect: (town: Town) => void;
+  /** A town's English name, like the argument of `onSelect`. */
+  selectedCity: string;
+  onSelect: (city: string) => void;
   onClose: () => void;
 }
 
 export function TownSheet({
   title,
   isVisible,
-  selectedTown,
+  selectedCity,
   onSelect,
   onClose,
 }: TownSheetProps): ReactNode {
@@ -32,21 +32,22 @@ export function TownSheet({
   const [query, setQuery] = useState('');
   const options = searchTowns(query)
     .slice(0, MAX_RESULTS)
-    .map((town) => ({ value: town, label: town.names[language] }));
+    .map((town) => ({ value: town.names.en, label: town.names[language] }));
 
   function closeSheet(): void {
     setQuery('');
     onClose();
   }
 
-  function selectTown(town: Town): void {
+  function selectCity(city: string): void {
     closeSheet();
-    onSelect(town);
+    onSelect(city);
   }
 
   return (
     <BottomSheet isFullHeight isVisible={isVisible} title={title} onClose={closeSheet}>
       <AppTextInput
+        autoFocus
         isLabelHidden
         label={t('board.towns.search')}
         placeholder={t('board.towns.search')}
@@ -58,7 +59,7 @@ export function TownSheet({
         onChangeText={setQuery}
       />
       {options.length > 0 ? (
-        <RadioGroup label={title} options={options} value={selectedTown} onChange={selectTown} />
+        <RadioGroup label={title} options={options} value={selectedCity} onChange={selectCity} />
       ) : (
         <EmptyState
           icon={{ name: 'location-outline', color: 'gray' }}

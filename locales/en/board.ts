@@ -28,7 +28,7 @@ export const board = {
   cachedAds: "We can't update the board right now, so these are the last ads we saved.",
   offlineAds: "You're offline, so these are the last ads we saved.",
   location: {
-    fromTown: 'Distances are from the centre of {{town}}.',
+    fromTown: 'From the centre of {{town}}',
     use: 'Use my location',
     update: 'Update my location',
     updated: 'Distances are now from where you are.',
@@ -46,7 +46,7 @@ export const board = {
   },
   questions: {
     title: 'Questions to ask',
-    intro: 'Ask these in your first conversation, and tick them as you go.',
+    intro: 'Ask these in your first conversation.',
     safety: "Tell a parent or another adult where you're going before you meet an employer.",
     method: 'How to get in touch',
     tel: 'Call',

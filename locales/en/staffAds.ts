@@ -72,7 +72,6 @@ export const staffAds = {
     loadLatestHint: 'Drops your changes',
   },
   questions: {
-    language: 'Language of the questions',
     intro:
       'Teens who use the app in this language see these questions, in this order, before they contact an employer.',
     label: 'Question {{position}}',

@@ -20,7 +20,7 @@ export const board: HebrewTranslation<typeof english> = {
     distance: 'מרחק',
     within: 'עד {{distanceKm}} ק״מ',
     type: 'סוג העבודה',
-    anyType: 'כל הסוגים',
+    anyType: 'כל סוג',
     wage: 'שכר לשעה',
     anyWage: 'כל שכר',
     wageFrom: '{{wage}} ומעלה',
@@ -31,7 +31,7 @@ export const board: HebrewTranslation<typeof english> = {
   cachedAds: 'אי אפשר לעדכן את הלוח כרגע, ולכן אלה המודעות האחרונות ששמרנו.',
   offlineAds: 'אין חיבור לאינטרנט, ולכן אלה המודעות האחרונות ששמרנו.',
   location: {
-    fromTown: 'המרחקים נמדדים ממרכז {{town}}.',
+    fromTown: 'המרחק ממרכז {{town}}',
     use: 'לפי המיקום שלי',
     update: 'עדכון המיקום שלי',
     updated: 'המרחקים נמדדים עכשיו מהמיקום שלך.',
@@ -49,7 +49,7 @@ export const board: HebrewTranslation<typeof english> = {
   },
   questions: {
     title: 'שאלות שכדאי לשאול',
-    intro: 'כדאי לשאול את אלה כבר בשיחה הראשונה, ולסמן תוך כדי.',
+    intro: 'שואלים כבר בשיחה הראשונה, ומסמנים.',
     safety: 'לפני פגישה במקום עבודה חדש, חשוב לספר להורים או לאדם מבוגר אחר לאן הולכים.',
     method: 'איך ליצור קשר',
     tel: 'שיחה',

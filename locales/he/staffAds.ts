@@ -66,7 +66,6 @@ export const staffAds: HebrewTranslation<typeof english> = {
     loadLatestHint: 'מוחקת את השינויים שלך',
   },
   questions: {
-    language: 'שפת השאלות',
     intro:
       'בני נוער שמשתמשים באפליקציה בשפה הזו רואים את השאלות האלה, בסדר הזה, לפני הפנייה למקום העבודה.',
     label: 'שאלה {{position}}',
