@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Card } from '@/components/common/Card';
 import { RadioField } from '@/components/common/form/RadioField';
-import { TextField } from '@/components/common/form/TextField';
+import { VacationTakenField } from '@/components/pay/VacationTakenField';
 import type { JobLog } from '@/domain/records/jobLog';
 import { type SettlementAnswers, settlementAnswersSchema } from '@/domain/records/settlement';
 import { workplaceContentSchema } from '@/domain/records/workplace';
@@ -67,15 +67,7 @@ export function NoticeStep({
         />
       </Card>
       {(isOlderThanLog || workplace.vacationTakenBefore > 0) && (
-        <TextField
-          control={control}
-          name="vacationTakenBefore"
-          label={t('settlement.wizard.vacationTakenBefore')}
-          hint={t('settlement.wizard.vacationTakenBeforeHint')}
-          placeholder="0"
-          icon="sunny-outline"
-          inputMode="decimal"
-        />
+        <VacationTakenField control={control} name="vacationTakenBefore" />
       )}
     </WizardStep>
   );

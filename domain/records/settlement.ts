@@ -110,7 +110,6 @@ export const settlementContentSchema = settlementStatementSchema.extend({
   workplaceId: idSchema,
   createdAt: timestampSchema,
 });
-export type SettlementContent = z.infer<typeof settlementContentSchema>;
 
 export const settlementSchema = settlementContentSchema.extend(liveMetadataShape);
 export type Settlement = z.infer<typeof settlementSchema>;

@@ -82,8 +82,6 @@ export const settlement = {
         no: 'No, I left right away',
       },
     },
-    vacationTakenBefore: 'Vacation days already taken',
-    vacationTakenBeforeHint: 'Paid vacation days you took here before your first logged shift.',
     readOnlyTitle: 'The job becomes read-only',
     readOnlyHint: 'You can still open its hours and payslips.',
     savedTitle: 'We save this settlement',

@@ -84,8 +84,6 @@ export const settlement: HebrewTranslation<typeof english> = {
         no: 'לא, עזבתי מיד',
       },
     },
-    vacationTakenBefore: 'ימי חופשה שכבר ניצלת',
-    vacationTakenBeforeHint: 'ימי חופשה בתשלום שלקחת כאן לפני המשמרת הראשונה שרשמת.',
     readOnlyTitle: 'העבודה תינעל לשינויים',
     readOnlyHint: 'עדיין אפשר לראות את השעות ואת התלושים.',
     savedTitle: 'גמר החשבון יישמר',
