@@ -1,7 +1,7 @@
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { eq } from 'drizzle-orm';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { runWithConnection } from '@/server/db/database';
 import { users } from '@/server/me/tables';
 import { type Backend, requestCode } from '../backend';
@@ -27,13 +27,21 @@ export async function startPanel(
     });
   }
 
+  function getFrameUrl(request: FastifyRequest, parameters: Record<string, string> = {}): string {
+    const url = new URL(appUrl);
+    // Browsers may deny storage to a frame whose host name differs from the page's.
+    url.hostname = request.hostname;
+    url.search = String(new URLSearchParams({ apiUrl: backend.url, ...parameters }));
+    return url.href;
+  }
+
   const panel = fastify({ forceCloseConnections: true });
   await panel.register(fastifyStatic, { root: path.join(__dirname, 'page') });
   panel.get('/messages', async () => latestMessages);
-  panel.get('/app', (_request, reply) => reply.redirect(appUrl));
+  panel.get('/app', (request, reply) => reply.redirect(getFrameUrl(request)));
 
   for (const [role, contact] of Object.entries(SAMPLE_CONTACTS)) {
-    panel.get(`/app/${role}`, async (_request, reply) => {
+    panel.get(`/app/${role}`, async (request, reply) => {
       const userCount = await runWithConnection(backend.databaseUrl, (db) =>
         db.$count(users, eq(users.contact, contact)),
       );
@@ -43,7 +51,7 @@ export async function startPanel(
           .send(`This database has no ${contact}. Samples go only into a database without users.`);
       }
       const challengeAnswer = await requestCode(backend, contact);
-      return reply.redirect(`${appUrl}/?${new URLSearchParams(challengeAnswer)}`);
+      return reply.redirect(getFrameUrl(request, challengeAnswer));
     });
   }
 

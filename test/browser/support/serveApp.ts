@@ -14,7 +14,7 @@ export default async function serveApp() {
   if (process.env.APP_URL) return async () => {};
 
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'shiftworth-web-'));
-  await runExpoExport(['dev', '--platform', 'web', '--output-dir', outputDirectory]);
+  await runExpoExport(['--platform', 'web', '--output-dir', outputDirectory, 'dev']);
   const server = fastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: outputDirectory });
   process.env.APP_URL = await server.listen({ host: LOOPBACK_HOST, port: 0 });
