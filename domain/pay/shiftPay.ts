@@ -8,6 +8,7 @@ import { type HourlyKind, type PricedShift, priceShifts, sumWages } from './pric
 export interface ShiftPay {
   /** Includes travel for a date's first shift. A payslip rounds by line, not by shift. */
   amount: number;
+  /** Each flag is true only when those minutes earn extra pay. */
   hasOvertime: boolean;
   hasRestDay: boolean;
   hasNight: boolean;
@@ -16,7 +17,7 @@ export interface ShiftPay {
 function toShiftPay(priced: PricedShift): ShiftPay {
   const travel = priced.isFirstOfDate ? priced.period.travelPerDay : 0;
   const hasCharge = (kind: HourlyKind): boolean =>
-    priced.charges.some((charge) => charge.kind === kind);
+    priced.charges.some((charge) => charge.kind === kind && charge.pct > 0);
   return {
     amount: fromHundredths(toHundredths(sumWages([priced])) + toHundredths(travel)),
     hasOvertime: hasCharge('overtime'),

@@ -57,7 +57,7 @@ export const payslip = {
     settled: 'You marked this month as paid in full',
     madeUpLater: 'They made it up later',
     paidInFull: 'Paid in full',
-    nothingOwed: 'Nothing is owed for this month.',
+    nothingOwed: 'Tick if nothing is owed for this month.',
     messageEmployer: 'Message your employer',
     messageEmployerHint: 'A polite draft that you edit and send',
     helpBody:

@@ -61,7 +61,7 @@ export const payslip: HebrewTranslation<typeof english> = {
     settled: 'סימנת שהחודש הזה שולם במלואו',
     madeUpLater: 'השלימו לי אחר כך',
     paidInFull: 'שולם במלואו',
-    nothingOwed: 'לא חייבים לי כלום על החודש הזה.',
+    nothingOwed: 'לסמן אם לא חייבים לך כלום על החודש הזה.',
     messageEmployer: 'הודעה למעסיק',
     messageEmployerHint: 'נוסח מנומס שאפשר לערוך ולשלוח',
     helpBody:

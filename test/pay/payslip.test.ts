@@ -113,8 +113,19 @@ test("a split day's first shift carries the travel and its second the overtime",
   });
   expect([...computeShiftPay(ledger, '2026-06').value.values()]).toEqual([
     { amount: 212, hasOvertime: false, hasRestDay: false, hasNight: false },
-    { amount: 220, hasOvertime: true, hasRestDay: false, hasNight: true },
+    { amount: 220, hasOvertime: true, hasRestDay: false, hasNight: false },
   ]);
+});
+
+test.each([
+  [0, false],
+  [25, true],
+])('with nightPct %i a late shift is flagged as night pay: %s', (nightPct, expected) => {
+  const ledger = createLedger({
+    rates: { nightPct },
+    shifts: [['2026-06-01', '18:00', '23:00', 0]],
+  });
+  expect(computeShiftPay(ledger, '2026-06').value.get('0').hasNight).toBe(expected);
 });
 
 test('the total shortfall leaves out overpaid, unanswered and paid-in-full months', () => {
