@@ -2,7 +2,6 @@ import { type ReactNode, useReducer } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
-import { DateTimeField } from '@/components/common/form/DateTimeField';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { MultiChoiceField } from '@/components/common/form/MultiChoiceField';
 import { useShowToast } from '@/context/ToastContext';
@@ -18,6 +17,7 @@ import { useZodForm } from '@/hooks/useZodForm';
 import { deleteRecords, saveRecords } from '@/store/records/recordThunks';
 import { CatchUpCalendar } from './CatchUpCalendar';
 import { createCatchUpFormSchema } from './catchUpFormSchema';
+import { DateRangeFields } from './DateRangeFields';
 import { toShiftTimeValues } from './shiftFormSchema';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { useCloseLogForm } from './useCloseLogForm';
@@ -78,16 +78,10 @@ export function CatchUpForm({ log }: { log: JobLog }): ReactNode {
         options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }))}
       />
       <ShiftTimeFields control={control} />
-      {(['from', 'to'] as const).map((name) => (
-        <DateTimeField
-          key={name}
-          control={control}
-          name={name}
-          mode="date"
-          label={t(`hours.catchUp.${name}`)}
-          maximumDate={today}
-        />
-      ))}
+      <DateRangeFields
+        control={control}
+        labels={{ from: t('hours.catchUp.from'), to: t('hours.catchUp.to') }}
+      />
       {days.length > 0 && (
         <CatchUpCalendar
           days={days}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
-import { DateTimeField } from '@/components/common/form/DateTimeField';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { RadioField } from '@/components/common/form/RadioField';
 import { IconButton } from '@/components/common/IconButton';
@@ -24,6 +23,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { usePayLedger } from '@/hooks/usePayLedger';
 import { useZodForm } from '@/hooks/useZodForm';
 import { saveRecord } from '@/store/records/recordThunks';
+import { DateRangeFields } from './DateRangeFields';
 import { useCloseLogForm } from './useCloseLogForm';
 import { useDeleteWithUndo } from './useDeleteWithUndo';
 
@@ -109,16 +109,10 @@ export function LeaveForm({ log, leave, initialDate }: LeaveFormProps): ReactNod
               : undefined,
         }))}
       />
-      {(['from', 'to'] as const).map((name) => (
-        <DateTimeField
-          key={name}
-          control={control}
-          name={name}
-          mode="date"
-          label={t(`hours.leave.${name}`)}
-          maximumDate={today}
-        />
-      ))}
+      <DateRangeFields
+        control={control}
+        labels={{ from: t('hours.leave.from'), to: t('hours.leave.to') }}
+      />
       <Banner
         tone="info"
         title={from <= to ? t('common.days', { count: countDays(from, to) }) : undefined}

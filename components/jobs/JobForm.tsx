@@ -5,6 +5,7 @@ import { DateTimeField } from '@/components/common/form/DateTimeField';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { SelectField } from '@/components/common/form/SelectField';
 import { TextField } from '@/components/common/form/TextField';
+import { VacationTakenField } from '@/components/pay/VacationTakenField';
 import { useShowToast } from '@/context/ToastContext';
 import { findRateTable } from '@/domain/rates';
 import type { JobLog } from '@/domain/records/jobLog';
@@ -85,15 +86,7 @@ export function JobForm({ title, log, onSaved, onRemoved }: JobFormProps): React
       <TermsFields control={control} />
       <TermHistoryField form={form} />
       {(isOlderThanLog || hasTakenVacation) && (
-        <TextField
-          control={control}
-          name="vacationTakenBefore"
-          label={t('jobs.fields.vacationTakenBefore')}
-          hint={t('jobs.fields.vacationTakenBeforeHint')}
-          placeholder="0"
-          icon="sunny-outline"
-          inputMode="decimal"
-        />
+        <VacationTakenField control={control} name="vacationTakenBefore" />
       )}
       <RestDayFields control={control} standardWeekday={standardRestWindow?.weekday} />
       {log?.workplace.status === 'active' && <RemoveJobButton log={log} onConfirm={removal.run} />}

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { createTeen } from '@/dev/samples/accounts';
-import { addShifts, addWorkplace } from '@/dev/samples/records';
+import { createStaff, createTeen } from '@/dev/samples/accounts';
+import { addAd, addShifts, addWorkplace } from '@/dev/samples/records';
 import { addDays } from '@/domain/calendar';
 import { openDrawerEntry, pickDateTime, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -136,5 +136,22 @@ test.describe('an applied job', () => {
     await pressButton(page, 'Remove');
 
     await expect(page.getByText('No jobs yet')).toBeVisible();
+  });
+});
+
+test.describe('a job applied for through an ad', () => {
+  test.use({ hasOwnBackend: true });
+
+  test('reopens the ad while it is cached', async ({ page, backend, openApp }) => {
+    const teen = await createTeen(backend);
+    const ad = await addAd(await createStaff(backend));
+    await addWorkplace(teen, { status: 'applied', adId: ad.id });
+    await openApp(teen);
+    await openDrawerEntry(page, 'JobBoard');
+    await expect(page.getByRole('button', { name: ad.title })).toBeVisible();
+    await openDrawerEntry(page, 'MyJobs');
+    await pressButton(page, 'See the ad');
+
+    await expect(page.getByText(ad.description)).toBeVisible();
   });
 });

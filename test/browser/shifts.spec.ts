@@ -115,6 +115,14 @@ test.describe('with a shift from 09:00 to 13:00', () => {
     await expectMonthStat(page, 'Shifts', '1');
   });
 
+  test('a day with two shifts asks which one to edit', async ({ page }) => {
+    await submitShift(page, { date: PAST_MONDAY, start: '15:00', end: '17:00' });
+    await pressButton(page, `${formatDate(PAST_MONDAY)}: 6 h`);
+    await pressButton(page, '15:00–17:00');
+
+    await expect(page.getByRole('button', { name: 'Start: 15:00' })).toBeVisible();
+  });
+
   test('a swipe deletes it, and Undo restores it', async ({ page }) => {
     await swipeLeft(getShiftRow(page, '09:00–13:00'));
     await pressButton(page, 'Delete');
@@ -171,7 +179,7 @@ test.describe('in Hebrew', () => {
     await pressButton(page, hebrewHours.shift.add);
     await pressButton(page, hebrewCommon.save);
 
-    const row = getShiftRow(page, '16:00–20:00');
+    const row = getShiftRow(page, FORMATTERS.he.formatTimeRange('16:00', '20:00'));
     await swipeLeft(row);
     await pressButton(page, hebrewCommon.delete);
     await expect(row).toBeHidden();
