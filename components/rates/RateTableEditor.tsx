@@ -38,7 +38,7 @@ export function RateTableEditor({ title, table, isNew }: RateTableEditorProps): 
   const tables = useAppSelector(selectRateTables);
   const form = useZodForm(rateFormSchema, toRateFormValues(isNew ? draftNextTable(table) : table));
   const validFrom: string = useWatch({ control: form.control, name: 'validFrom' });
-  const [reviewedTable, setReviewedTable] = useState<RateTable | null>(null);
+  const [review, setReview] = useState<{ before: RateTable; after: RateTable } | null>(null);
 
   const { row, isDeleted, submit, deletion, isClosing, conflictDialogProps } = useCachedRowEditor({
     requests: rateTableRequests,
@@ -46,7 +46,7 @@ export function RateTableEditor({ title, table, isNew }: RateTableEditorProps): 
     savedMessage: t('rates.review.saved'),
     resetForm: (latestTable) => {
       form.reset(toRateFormValues(latestTable));
-      setReviewedTable(null);
+      setReview(null);
     },
   });
 
@@ -54,7 +54,8 @@ export function RateTableEditor({ title, table, isNew }: RateTableEditorProps): 
     if (tables.some((other) => other.id !== row?.id && other.validFrom === editedTable.validFrom)) {
       form.setError('validFrom', { message: t('rates.dateTaken') });
     } else {
-      setReviewedTable(editedTable);
+      const before = row ?? findRateTable(tables, editedTable.validFrom) ?? table;
+      setReview({ before, after: editedTable });
     }
   }
 
@@ -64,16 +65,15 @@ export function RateTableEditor({ title, table, isNew }: RateTableEditorProps): 
   // A new table is a copy of the last, so one must remain.
   const isDeletable = row !== undefined && row.validFrom > today && tables.length > 1;
   const [affectedFrom] = [validFrom, row?.validFrom ?? validFrom].sort();
-  if (reviewedTable) {
+  if (review) {
     return (
       <>
         <RateTableReview
-          before={row ?? findRateTable(tables, reviewedTable.validFrom) ?? table}
-          after={reviewedTable}
+          {...review}
           affectedFrom={affectedFrom}
           isClosing={isClosing}
-          onSave={() => submit(reviewedTable)}
-          onReturnToForm={() => setReviewedTable(null)}
+          onSave={() => submit(review.after)}
+          onReturnToForm={() => setReview(null)}
         />
         <EditConflictDialog {...conflictDialogProps} />
       </>
