@@ -12,16 +12,17 @@ async function findJobLog(
   userId: string,
   workplaceId: string,
 ): Promise<JobLog | null> {
-  const records = await readJobRecords(db, userId, workplaceId);
-  const [workplace] = records.workplaces;
+  const { workplaces, ...records } = await readJobRecords(db, userId, workplaceId);
+  const [workplace] = workplaces;
   const shifts = records.shifts.filter((shift) => !shift.deleted);
-  // As on the phone, a removed job shows again when another phone's shift arrives for it.
-  if (!workplace || (workplace.deleted && shifts.length === 0)) {
+  const hasChildRecords = Object.values(records).some((group) => group.length > 0);
+  // As on the phone, a removed job shows again when another phone's record arrives for it.
+  if (!workplace || (workplace.deleted && !hasChildRecords)) {
     return null;
   }
   const settlement = records.settlements.find((record) => !record.deleted) ?? null;
   return {
-    workplace: resolveWorkplaceStatus(workplace, settlement),
+    workplace: resolveWorkplaceStatus({ ...workplace, deleted: false }, settlement),
     shifts: shifts.sort((a, b) => (a.date + a.start).localeCompare(b.date + b.start)),
     leaves: records.leaves.filter((leave) => !leave.deleted),
     monthChecks: records.monthChecks.filter((monthCheck) => !monthCheck.deleted),

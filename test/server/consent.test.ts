@@ -124,6 +124,13 @@ describe('with consent', () => {
     expect(await getSharedJobFailure()).toBe('404 not_found');
   });
 
+  test("a removed job is shared again once another phone's shift arrives", async () => {
+    await createRequest({ shareData: true });
+    await writeRecords(teen, 'workplaces', [buildEdit(workplace, { deleted: true })]);
+    await writeRecords(teen, 'shifts', [buildShift(workplace.id)]);
+    expect((await getSharedJob()).log.workplace.deleted).toBe(false);
+  });
+
   test("a teen cannot share another teen's job", async () => {
     const otherTeen = await server.signIn();
     await otherTeen.sendRequest(meEndpoints.update, { body: { birthDate } });
