@@ -7,7 +7,7 @@ import type { DrawerParamList } from '@/constants/routes';
 import type { User } from '@/domain/records/user';
 import { useUser } from '@/hooks/useUser';
 import { CORNER_RADIUS } from '@/theme/metrics';
-import { collectScreens } from './screens/allScreens';
+import { DRAWER_SCREENS } from './screens';
 
 const Drawer = createDrawerNavigator<DrawerParamList>();
 
@@ -23,17 +23,15 @@ function listDestinations({ role, birthDate }: User): readonly (keyof DrawerPara
 
 export function DrawerNavigator(): ReactNode {
   const user = useUser();
-  const screens = collectScreens('drawer');
   return (
     <>
       <Drawer.Navigator
         drawerContent={(props) => <DrawerMenu {...props} />}
         screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer }}
       >
-        {listDestinations(user).map(
-          (name) =>
-            screens[name] && <Drawer.Screen key={name} name={name} component={screens[name]} />,
-        )}
+        {listDestinations(user).map((name) => (
+          <Drawer.Screen key={name} name={name} component={DRAWER_SCREENS[name]} />
+        ))}
       </Drawer.Navigator>
       {user.birthDate !== null && <ReminderController />}
     </>

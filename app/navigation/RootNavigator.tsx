@@ -11,8 +11,7 @@ import type { User } from '@/domain/records/user';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectUser } from '@/store/session/sessionSlice';
 import { DrawerNavigator } from './DrawerNavigator';
-import { collectScreens } from './screens/allScreens';
-import type { StackScreenMap } from './screens/screenMap';
+import { SIGNED_IN_SCREENS, type StackScreenMap, STAFF_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -22,12 +21,12 @@ function getAvailableScreens(user: User | null): StackScreenMap {
     return { Welcome: WelcomeScreen };
   }
   if (user.role === 'staff') {
-    return { Drawer: DrawerNavigator, ...collectScreens('stack'), ...collectScreens('staffStack') };
+    return { Drawer: DrawerNavigator, ...SIGNED_IN_SCREENS, ...STAFF_SCREENS };
   }
   if (!user.birthDate) {
     return { ProfileSetup: ProfileSetupScreen };
   }
-  return { Drawer: DrawerNavigator, ...collectScreens('stack') };
+  return { Drawer: DrawerNavigator, ...SIGNED_IN_SCREENS };
 }
 
 export function RootNavigator(): ReactNode {
