@@ -1,6 +1,7 @@
 const {
   AndroidConfig,
   withAndroidManifest,
+  withAndroidStyles,
   withEntitlementsPlist,
 } = require('expo/config-plugins');
 const firebase = require('./firebase.config');
@@ -15,6 +16,19 @@ function withoutPushNotifications(config) {
     const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
     const application = getMainApplicationOrThrow(mod.modResults);
     addMetaDataItemToMainApplication(application, 'firebase_messaging_auto_init_enabled', 'false');
+    return mod;
+  });
+}
+
+/** Android's date, time and option pickers are teal unless the theme has an accent colour. */
+function withAndroidAccentColor(config) {
+  return withAndroidStyles(config, (mod) => {
+    mod.modResults = AndroidConfig.Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
     return mod;
   });
 }
@@ -35,4 +49,6 @@ function withFirebase(config) {
 }
 
 module.exports = ({ config }) =>
-  withoutPushNotifications(firebase.hasFirebase ? withFirebase(config) : config);
+  withAndroidAccentColor(
+    withoutPushNotifications(firebase.hasFirebase ? withFirebase(config) : config),
+  );

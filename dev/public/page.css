@@ -84,7 +84,8 @@ body {
   white-space: pre-wrap;
 }
 .system-dialog iframe {
-  height: 60vh;
+  height: 55vh;
+  padding: 12px;
 }
 .system-dialog :is(a, button) {
   padding: 14px;

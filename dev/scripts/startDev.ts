@@ -15,7 +15,10 @@ import { LOOPBACK_ENVIRONMENT, spawnExpo } from './expoCli';
 
 const METRO_POLL_INTERVAL_MS = 300;
 
-const { PORT = '3000', METRO_PORT = '8081', PANEL_PORT = '8080' } = process.env;
+const PORT = process.env.PORT ?? '3000';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const PANEL_PORT = process.env.PANEL_PORT ?? '8080';
+
 const appUrl = `http://localhost:${METRO_PORT}`;
 const panelUrl = `http://localhost:${PANEL_PORT}`;
 const isLan = parseArgs({ options: { lan: { type: 'boolean' } } }).values.lan;

@@ -7,6 +7,8 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   NetInfo.configure({
     reachabilityUrl: apiUrl + healthEndpoint.url,
     reachabilityTest: async () => true,
+    // Android's own check also asks Google, so it fails on filtered networks that do reach us.
+    useNativeReachability: false,
   });
 
   return {

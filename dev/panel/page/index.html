@@ -26,7 +26,7 @@
 
       <h2>Phone</h2>
       <div class="actions">
-        <a href="/app" target="app">Restart the app</a>
+        <a href="/app" target="app">Restart</a>
         <button id="tap-reminder">Tap the monthly reminder</button>
       </div>
 

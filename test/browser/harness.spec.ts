@@ -1,0 +1,6 @@
+import { expect, test } from './support/fixtures';
+
+test('the harness records a console error', async ({ page, problems }) => {
+  await page.evaluate(() => console.error('Planted error'));
+  expect(problems.splice(0)).toEqual([expect.stringContaining('Planted error')]);
+});
