@@ -32,7 +32,7 @@ export function RightsAlertsScreen({ route }: ScreenProps<'RightsAlerts'>): Reac
   return (
     <Screen title={t('alerts.title')}>
       <AlertCard alert={latestAlert} />
-      <Banner tone="info" message={t('alerts.reassurance')} />
+      {latestAlert.shift && <Banner tone="info" message={t('alerts.reassurance')} />}
       <SectionTitle title={t(latestAlert.shift ? 'alerts.recentShifts' : 'alerts.jobs')} />
       <ListCard>
         {alerts.map((alert) => (

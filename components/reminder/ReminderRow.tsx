@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import { ListRow } from '@/components/common/ListRow';
-import { useAppTheme } from '@/context/AppThemeContext';
+import { Touchable } from '@/components/common/Touchable';
 import { useShowToast } from '@/context/ToastContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { SPACING } from '@/theme/metrics';
+import { SwitchMark } from './SwitchMark';
 import { useReminderSetting } from './useReminderSetting';
 
 export function ReminderRow(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const showToast = useShowToast();
-  const { isOn, turnOn, turnOff } = useReminderSetting();
+  const { isOn = false, turnOn, turnOff } = useReminderSetting();
 
-  const change = useAsyncAction(async (shouldTurnOn: boolean) => {
-    if (!shouldTurnOn) {
+  const toggle = useAsyncAction(async () => {
+    if (isOn) {
       return turnOff();
     }
     const isGranted = await turnOn();
@@ -25,20 +23,13 @@ export function ReminderRow(): ReactNode {
   });
 
   return (
-    <ListRow
-      icon={{ name: 'notifications-outline', color: 'amber' }}
-      title={t('home.reminder.setting')}
-      subtitle={t('home.reminder.settingSummary')}
-      trailing={
-        <Switch
-          aria-label={t('home.reminder.setting')}
-          value={isOn ?? false}
-          onValueChange={change.run}
-          hitSlop={SPACING.md}
-          trackColor={{ false: colors.mutedText, true: colors.accent }}
-          thumbColor={colors.onFill}
-        />
-      }
-    />
+    <Touchable role="switch" aria-checked={isOn} onPress={toggle.run}>
+      <ListRow
+        icon={{ name: 'notifications-outline', color: 'amber' }}
+        title={t('home.reminder.setting')}
+        subtitle={t('home.reminder.settingSummary')}
+        trailing={<SwitchMark isOn={isOn} />}
+      />
+    </Touchable>
   );
 }

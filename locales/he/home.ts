@@ -15,7 +15,7 @@ export const home: HebrewTranslation<typeof english> = {
     anyShift: 'לרשום משמרת',
     otherHours: 'שעות אחרות',
     anotherShift: 'עוד משמרת',
-    catchUp: 'להשלים משמרות קודמות',
+    catchUp: 'השלמת משמרות',
     logged: 'המשמרת של היום נרשמה',
     loggedTimes: '{{times}} · {{duration}}',
     saved: 'המשמרת נשמרה, {{times}}',
