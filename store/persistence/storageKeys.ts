@@ -1,3 +1,5 @@
+import { v5 as createNameBasedUuid, NIL } from 'uuid';
+
 /** Values that every user of the phone shares. */
 export const DEVICE_KEYS = {
   preferences: 'preferences',
@@ -19,4 +21,9 @@ export function getUserKeys(
     ads: `ads:${userId}`,
     user: `user:${userId}`,
   };
+}
+
+/** Names the user whose records were left on the phone by `contact`, without storing `contact`. */
+export function getRecordsOwnerKey(contact: string): string {
+  return `recordsOwner:${createNameBasedUuid(contact, NIL)}`;
 }

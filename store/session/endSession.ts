@@ -5,6 +5,7 @@ import { selectStoredRecords } from '../records/recordsSlice';
 import { dropAcknowledgedRecords } from '../records/storedRecords';
 import type { AppThunk, StoreContext } from '../types';
 import { requireSession, runInSession, type Session } from './currentSession';
+import { storeRecordsOwner } from './recoverLostAccount';
 import { type SessionEndReason, sessionEnded } from './sessionActions';
 
 /**
@@ -49,7 +50,12 @@ export function handleAccountDeleted(session: Session): AppThunk {
 export function handleExpiredToken(session: Session): AppThunk {
   return (dispatch, _getState, context) =>
     runInSession(context, session, () =>
-      dispatch(closeSession('sessionExpired', () => context.tokenStore.writeCredentials(null))),
+      dispatch(
+        closeSession('sessionExpired', async () => {
+          await context.tokenStore.writeCredentials(null);
+          await dispatch(storeRecordsOwner());
+        }),
+      ),
     );
 }
 
@@ -63,6 +69,7 @@ export function signOut(): AppThunk {
       const unsent = dropAcknowledgedRecords(selectStoredRecords(getState()));
       if (unsent) {
         await persistence.writeValue(keys.records, unsent);
+        await dispatch(storeRecordsOwner());
       } else {
         await persistence.removeValues([keys.records]);
       }

@@ -7,6 +7,7 @@ import { requestSync } from '../sync/syncThunks';
 import type { AppThunk } from '../types';
 import { deliverPendingDeletions, renewPendingDeletion } from './deletion';
 import { openSession, readUserData } from './openSession';
+import { recoverLostAccount } from './recoverLostAccount';
 
 export type ChallengeRequest = EndpointInput<typeof authEndpoints.start>['body'];
 export type Challenge = EndpointResponse<typeof authEndpoints.start>;
@@ -30,6 +31,7 @@ export function verifySignIn(answer: ChallengeAnswer): AppThunk<Promise<User>> {
     }
 
     await context.storageMutex.runExclusive(async () => {
+      await recoverLostAccount(context, user, token);
       const userData = await readUserData(context, user);
       await context.persistence.writeValue(getUserKeys(user.id).user, user);
       await context.tokenStore.writeCredentials(credentials);

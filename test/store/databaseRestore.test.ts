@@ -3,6 +3,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { eq } from 'drizzle-orm';
+import { runWithConnection } from '@/server/db/database';
+import { users } from '@/server/me/tables';
 import { deleteRecord, saveRecord } from '@/store/records/recordThunks';
 import { selectUser } from '@/store/session/sessionSlice';
 import { buildShift, SAMPLE_JOB } from './support/sampleRecords';
@@ -97,6 +100,29 @@ test('a phone whose token is newer than the backup resends after signing in agai
   await phone.signIn(contact);
 
   expect(await listServerShifts(contact)).toContainEqual(lostShift);
+});
+
+test('an account newer than the backup gets its records back after signing in again', async () => {
+  await backUpDatabase();
+  const { phone, contact, shift } = await createPhoneWithShift();
+
+  await restoreAndRotateEpoch();
+  await phone.sync();
+  await phone.signIn(contact);
+
+  expect(await listServerShifts(contact)).toEqual([shift]);
+});
+
+test("without a restore, a contact's next owner inherits no records", async () => {
+  const { phone, contact } = await createPhoneWithShift();
+  await runWithConnection(getDatabaseUrl(), (db) =>
+    db.delete(users).where(eq(users.contact, contact)),
+  );
+
+  await phone.sync();
+  await phone.signIn(contact);
+
+  expect(phone.listShifts()).toEqual([]);
 });
 
 test('a revision that went backwards triggers the resend without a new epoch', async () => {
