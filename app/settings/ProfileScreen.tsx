@@ -39,7 +39,7 @@ export function ProfileScreen(): ReactNode {
           icon={{ name: 'key-outline', color: 'pink' }}
           title={t('profile.contact.title')}
           subtitle={formatContact(user.contact)}
-          onPress={() => navigation.navigate('ChangeContact')}
+          onPress={user.role === 'teen' ? () => navigation.navigate('ChangeContact') : undefined}
         />
         {hasTeenProfile && (
           <ListRow

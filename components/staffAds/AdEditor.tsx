@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { EditConflictDialog } from '@/components/staff/EditConflictDialog';
 import { useVersionedSave } from '@/components/staff/useVersionedSave';
+import { useServices } from '@/context/ServicesContext';
 import { useShowToast } from '@/context/ToastContext';
 import { isExpired } from '@/domain/board/expiry';
 import type { AdStatus, JobAd, JobAdContent } from '@/domain/records/jobAd';
@@ -36,6 +37,8 @@ export function AdEditor({ storedAd, template, ...screenProps }: AdEditorProps):
   const navigation = useAppNavigation();
   const showToast = useShowToast();
   const today = useToday();
+  // Reused by a retry, so that a lost response cannot create a second ad.
+  const [newAdId] = useState(useServices().createUuid);
   const [getAd] = useLazyGetAdQuery();
   const [createAd] = useCreateAdMutation();
   const [updateAd] = useUpdateAdMutation();
@@ -44,7 +47,7 @@ export function AdEditor({ storedAd, template, ...screenProps }: AdEditorProps):
   async function saveAd(content: JobAdContent, base: JobAd | undefined): Promise<JobAd> {
     const request = base
       ? updateAd({ params: { id: base.id }, body: { ...content, version: base.version } })
-      : createAd({ body: content });
+      : createAd({ body: { ...content, id: newAdId } });
     const savedAd = await request.unwrap();
     showToast({ message: t(`staffAds.saved.${savedAd.status}`) });
     navigation.goBack();

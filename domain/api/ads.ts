@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { jobTypeSchema, nameSchema, versionSchema } from '../records/fields';
+import { idSchema, jobTypeSchema, nameSchema, versionSchema } from '../records/fields';
 import { AD_STATUSES, jobAdContentSchema, jobAdSchema } from '../records/jobAd';
 import { type Endpoint, idParamsSchema } from './endpoint';
 import { createPageSchema, pageQuerySchema } from './pagination';
@@ -44,8 +44,8 @@ export const staffAdEndpoints = {
   create: {
     method: 'POST',
     url: '/staff/ads',
-    summary: 'Create an ad',
-    body: jobAdContentSchema,
+    summary: 'Create an ad. Repeating a call with the same `id` replaces that ad',
+    body: jobAdContentSchema.extend({ id: idSchema.optional() }),
     response: jobAdSchema,
   },
   update: {

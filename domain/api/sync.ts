@@ -55,6 +55,7 @@ export const syncEndpoint = {
   summary: 'Read the records written after revision `since`, from one snapshot',
   query: z.object({ since: z.coerce.number<number>().int().min(0).default(0) }),
   response: z.object({
+    serverTime: timestampSchema,
     rev: z.int(),
     /** Changes when the database is restored. Phones then resend everything and read from 0. */
     epoch: z.string(),

@@ -49,13 +49,21 @@ export async function getAd(db: Executor, id: string): Promise<JobAd> {
   return ad;
 }
 
-export async function createAd(db: Executor, content: JobAdContent): Promise<JobAd> {
+export async function createAd(
+  db: Executor,
+  content: JobAdContent & { id?: string },
+): Promise<JobAd> {
+  const values = {
+    ...content,
+    contactPhone: normalizePhone(content.contactPhone),
+    publishedAt: content.status === 'published' ? NOW : null,
+  };
   const [ad] = await db
     .insert(jobAds)
-    .values({
-      ...content,
-      contactPhone: normalizePhone(content.contactPhone),
-      publishedAt: content.status === 'published' ? NOW : null,
+    .values(values)
+    .onConflictDoUpdate({
+      target: jobAds.id,
+      set: { ...values, version: sql`${jobAds.version} + 1` },
     })
     .returning(adColumns);
   return ad;

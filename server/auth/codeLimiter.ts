@@ -16,7 +16,7 @@ const CODES_PER_CONTACT_PER_DAY = 10;
 export interface CodeLimiter {
   /** Counts one code. Rejects with `rate_limited`, or `sms_unavailable` past the SMS budget. */
   countCode(contact: string, ipAddress: string): Promise<void>;
-  /** Reverts the contact's count for a code that was not sent. */
+  /** Reverts the contact's count and the SMS budget for a code that was not sent. */
   refundCode(contact: string): Promise<void>;
   resetContact(contact: string): Promise<void>;
 }
@@ -72,6 +72,9 @@ export function createCodeLimiter(db: Database, settings: Settings): CodeLimiter
 
   async function refundCode(contact: string): Promise<void> {
     const refunds = contactLimiters.map((limiter) => limiter.reward(getKey(contact)));
+    if (!isEmailContact(contact)) {
+      refunds.push(smsLimiter.reward('all'));
+    }
     await Promise.all(refunds).catch(throwDatabaseUnavailable);
   }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { HELP_LIMITS } from '@/domain/api/help';
 import type { HelpRequestContent } from '@/domain/records/helpRequest';
@@ -39,22 +39,12 @@ export async function createRequest(
         `A user can have ${HELP_LIMITS.unclosedRequestsPerUser} unclosed requests`,
       );
     }
-    // A retry may carry an edited draft. It replaces the content unless the request has changed.
+    // A repeated call can withdraw consent. It never restores consent or replaces the stored text.
+    const shareData = sql`${helpRequests.shareData} and ${values.shareData}`;
     await transaction
       .insert(helpRequests)
       .values({ ...values, id, userId })
-      .onConflictDoUpdate({
-        target: helpRequests.id,
-        set: values,
-        setWhere: eq(helpRequests.updatedAt, helpRequests.createdAt),
-      });
-    if (!values.shareData) {
-      // A retry that withdraws consent always takes effect.
-      await transaction
-        .update(helpRequests)
-        .set({ shareData: false })
-        .where(eq(helpRequests.id, id));
-    }
+      .onConflictDoUpdate({ target: helpRequests.id, set: { shareData } });
   });
   return id;
 }

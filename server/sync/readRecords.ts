@@ -33,7 +33,7 @@ export async function readChanges(
   db: Executor,
   { userId, rev, epoch }: Session,
   since: number,
-): Promise<EndpointResponse<typeof syncEndpoint>> {
+): Promise<Omit<EndpointResponse<typeof syncEndpoint>, 'serverTime'>> {
   if (since >= rev) {
     return { rev, epoch, ...groupByKind([]) };
   }

@@ -16,5 +16,8 @@ export function addSyncRoutes(app: FastifyInstance, { db }: ServerContext): void
     });
   }
 
-  addRoute(app, syncEndpoint, ({ session, query }) => readChanges(db, session, query.since));
+  addRoute(app, syncEndpoint, async ({ session, query }) => {
+    const changes = await readChanges(db, session, query.since);
+    return { serverTime: new Date().toISOString(), ...changes };
+  });
 }

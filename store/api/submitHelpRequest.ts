@@ -1,3 +1,4 @@
+import { v5 as createNameBasedUuid } from 'uuid';
 import type { HelpRequestContent } from '@/domain/records/helpRequest';
 import { updateUserSettings } from '../settings/userSettings';
 import { syncNow } from '../sync/syncThunks';
@@ -11,7 +12,7 @@ export function submitHelpRequest(
   draftId: string,
   content: HelpRequestContent,
 ): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, { createUuid }) => {
+  return async (dispatch) => {
     const helpDraft = { id: draftId, ...content };
     await dispatch(updateUserSettings({ helpDraft }));
     if (content.shareData) {
@@ -20,12 +21,15 @@ export function submitHelpRequest(
     }
     const request = await dispatch(createHelpRequest.initiate({ body: helpDraft })).unwrap();
 
-    // The text is missing if it was edited after a lost response and staff acted in the meantime.
+    // After a lost response `request` is the first attempt, without the edits made since.
     const storedTexts = [request.body, ...request.replies.map((reply) => reply.text)];
-    if (!storedTexts.includes(content.body)) {
-      if (request.status === 'closed') {
-        return dispatch(submitHelpRequest(createUuid(), content));
-      }
+    const hasNewText = !storedTexts.includes(content.body);
+    const hasNewSubject =
+      request.topic !== content.topic || request.workplaceId !== content.workplaceId;
+    if (hasNewSubject || (hasNewText && request.status === 'closed')) {
+      return dispatch(submitHelpRequest(createNameBasedUuid('next', draftId), content));
+    }
+    if (hasNewText) {
       const reply = { params: { id: request.id }, body: { text: content.body } };
       await dispatch(sendHelpReply.initiate(reply)).unwrap();
     }

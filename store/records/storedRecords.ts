@@ -32,7 +32,7 @@ export interface StoredRecords {
   /** The revision and epoch of the last read. `epoch` is null before the first. */
   rev: number;
   epoch: string | null;
-  /** The server's clock minus the phone's, at the last write. */
+  /** The server's clock minus the phone's, at the last sync. */
   serverOffsetMs: number;
   /** The user's edits that lost to newer ones, until dismissed. */
   lostEdits: TaggedRecord[];

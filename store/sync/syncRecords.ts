@@ -5,7 +5,7 @@ import { sendSessionRequest } from '../api/sendAuthorizedRequest';
 import { takeWithinBytes } from '../byteSize';
 import { commitRecords } from '../records/commitRecords';
 import { selectStoredRecords } from '../records/recordsSlice';
-import { getRows } from '../records/storedRecords';
+import { getRows, type StoredRecords } from '../records/storedRecords';
 import type { Session } from '../session/currentSession';
 import type { AppThunk } from '../types';
 import {
@@ -18,6 +18,8 @@ import { selectHasRefusedChanges } from './syncSelectors';
 
 /** Far below `LIMITS.requestBytes`, so that a slow uplink finishes within the request timeout. */
 const MAX_BATCH_BYTES = 100_000;
+/** A read ignores smaller changes of the offset, so that network jitter causes no storage write. */
+const OFFSET_TOLERANCE_MS = 5000;
 
 function splitIntoBatches(rows: SyncedRecord[]): SyncedRecord[][] {
   const batches: SyncedRecord[][] = [];
@@ -37,6 +39,11 @@ function splitIntoBatches(rows: SyncedRecord[]): SyncedRecord[][] {
  */
 function estimateServerOffset(serverTime: number, sentAt: number, receivedAt: number): number {
   return serverTime - Math.min(Math.max(serverTime, sentAt), receivedAt);
+}
+
+function applyServerOffset(records: StoredRecords, serverOffsetMs: number): StoredRecords {
+  const isUnchanged = Math.abs(serverOffsetMs - records.serverOffsetMs) < OFFSET_TOLERANCE_MS;
+  return isUnchanged ? records : { ...records, serverOffsetMs };
 }
 
 function sendBatch(session: Session, kind: RecordKind, items: SyncedRecord[]): AppThunk {
@@ -72,12 +79,16 @@ function sendQueue(session: Session, { includeRefused }: { includeRefused: boole
 }
 
 function readChanges(session: Session): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { clock }) => {
     const readSince = (since: number): Promise<ReadResponse> =>
       dispatch(sendSessionRequest(session, syncEndpoint, { query: { since } }));
 
     const { rev, epoch } = selectStoredRecords(getState());
+    const sentAt = clock.getTime();
     const changes = await readSince(rev);
+    const offsetMs = estimateServerOffset(Date.parse(changes.serverTime), sentAt, clock.getTime());
+    await dispatch(commitRecords(session, (records) => applyServerOffset(records, offsetMs)));
+
     // A revision that went backwards also reveals a restore, before the epoch is rotated.
     const isCursorValid = changes.epoch === epoch && changes.rev >= rev;
     if (isCursorValid) {

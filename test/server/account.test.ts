@@ -67,6 +67,12 @@ describe('profile', () => {
 });
 
 describe('contact change', () => {
+  test('staff cannot change the contact by which their role is revoked', async () => {
+    const staff = await server.signInAsStaff();
+    const input = { body: { contact: createEmail() } };
+    expect(await staff.getFailure(meEndpoints.startContactChange, input)).toBe('403 forbidden');
+  });
+
   test('the new contact reaches the account, and the old one does not', async () => {
     const contact = createEmail();
     await teen.sendRequest(meEndpoints.verifyContactChange, {

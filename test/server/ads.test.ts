@@ -153,3 +153,10 @@ describe('staff search', () => {
     );
   });
 });
+
+test('repeating a create call with the same id makes one ad', async () => {
+  const id = randomUUID();
+  await createAd({ id });
+  await createAd({ id, title: 'Edited' });
+  expect(await listBoard()).toMatchObject([{ id, title: 'Edited' }]);
+});

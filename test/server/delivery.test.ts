@@ -79,3 +79,12 @@ test('a staff reply is saved even if its notice fails', async () => {
   });
   expect(replies).toMatchObject([{ text: 'Hello' }]);
 });
+
+test('failed deliveries do not spend the SMS budget', async () => {
+  await server.runQuery('delete from rate_limits');
+  await getStartFailure(await startInstanceWith(createHttpServer(() => {})), PHONE);
+
+  const caller = createApiCaller(await server.startInstance({ SMS_DAILY_BUDGET: '1' }));
+  const challenge = await caller.sendRequest(authEndpoints.start, { body: { contact: PHONE } });
+  expect(challenge).toHaveProperty('challengeId');
+});

@@ -45,13 +45,10 @@ describe('creating', () => {
     expect(await teen.sendRequest(helpEndpoints.list)).toHaveLength(2);
   });
 
-  test('a retry with an edited draft updates the request', async () => {
+  test('a retry with an edited draft keeps the stored text', async () => {
     const id = randomUUID();
     const original = await createRequest(teen, { id });
-    expect(await createRequest(teen, { id, body: 'Edited' })).toEqual({
-      ...original,
-      body: 'Edited',
-    });
+    expect(await createRequest(teen, { id, body: 'Edited' })).toEqual(original);
   });
 
   test('unclosed requests are limited', async () => {

@@ -189,6 +189,6 @@ describe("another user's ids", () => {
     const otherTeen = await server.signIn();
     await writeRecords(otherTeen, 'workplaces', [buildEdit(workplace, { employer: 'Changed' })]);
     await writeRecords(otherTeen, 'shifts', [buildEdit(shift, { deleted: true })]);
-    expect(await readChanges()).toEqual(before);
+    expect(await readChanges()).toEqual({ ...before, serverTime: expect.any(String) });
   });
 });

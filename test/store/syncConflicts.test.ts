@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { AppError } from '@/services/appError';
 import { selectJobLogs } from '@/store/records/recordsSlice';
 import {
   createWorkplaceIfAbsent,
@@ -97,6 +98,8 @@ describe('wrong clocks', () => {
     phone.setOnline(true);
     await response.received;
     phone.clockSkewMs = DAY_MS;
+    // The real server's clock does not advance by a day, so no later response may reach the phone.
+    phone.interceptRequest = () => Promise.reject(new AppError('network'));
     response.release();
     await phone.sync();
 
@@ -204,4 +207,20 @@ describe('applying to an ad', () => {
     expect(otherPhone.select(selectJobLogs).map((log) => log.workplace)).toContainEqual(job);
     expect(otherPhone.select(selectLostEdits)).toEqual([]);
   });
+});
+
+test('a read refreshes the offset after a fast clock is corrected', async () => {
+  const { phone, job } = await createPhoneWithShift();
+  phone.clockSkewMs = 3 * DAY_MS;
+  await phone.dispatch(saveRecord('shifts', buildShift(job.id, { date: '2025-05-06' })));
+  await phone.sync();
+
+  phone.clockSkewMs = 0;
+  await phone.sync();
+  const earliestTime = Date.now();
+  const shift = await phone.dispatch(
+    saveRecord('shifts', buildShift(job.id, { date: '2025-05-07' })),
+  );
+
+  expect(Date.parse(shift.createdAt)).toBeGreaterThanOrEqual(earliestTime);
 });
