@@ -15,6 +15,7 @@ import {
   type RecordDraft,
 } from './localEdits';
 import { selectJobLog } from './recordsSlice';
+import { reopenPaidMonths } from './reopenPaidMonths';
 import type { StoredRecords } from './storedRecords';
 import { LOWEST_STAMP_TIME, type StampSource } from './writeStamp';
 
@@ -48,7 +49,8 @@ export function saveDrafts<Kind extends RecordKind>(
     await dispatch(
       commitEdit((records, stampSource) => {
         rows = drafts.map((draft) => buildRow(records, kind, draft, stampSource));
-        return relatedEdit(applySave(records, kind, rows));
+        const newRows = rows.filter((_row, index) => drafts[index].id === undefined);
+        return relatedEdit(reopenPaidMonths(applySave(records, kind, rows), newRows, stampSource));
       }, LIMITS.recordBytesPerUser),
     );
     return rows as LiveRecord<Kind>[];
