@@ -10,7 +10,11 @@ import { selectUser } from './sessionSlice';
 // Restoring the database loses the accounts created after its backup. Signing in again gives such
 // a user a new id, while the phone holds their records under the old one.
 
-const recordsOwnerSchema = z.object({ userId: z.string(), epoch: z.string() });
+const recordsOwnerSchema = z.object({
+  userId: z.string(),
+  createdAt: z.string(),
+  epoch: z.string(),
+});
 
 /** Call it when a session ends and leaves records on the phone. */
 export function storeRecordsOwner(): AppThunk {
@@ -18,13 +22,17 @@ export function storeRecordsOwner(): AppThunk {
     const user = selectUser(getState());
     const { epoch } = selectStoredRecords(getState());
     if (user && epoch) {
-      await persistence.writeValue(getRecordsOwnerKey(user.contact), { userId: user.id, epoch });
+      await persistence.writeValue(getRecordsOwnerKey(user.contact), {
+        userId: user.id,
+        createdAt: user.createdAt,
+        epoch,
+      });
     }
   };
 }
 
 /**
- * Moves the records left under `user`'s verified contact to `user`'s id. It does so only for a new
+ * Moves the records left under `user`'s verified contact to `user`'s id. It does so only for a newer
  * account and a changed epoch, so the next owner of a phone number inherits nothing.
  */
 export async function recoverLostAccount(
@@ -38,12 +46,14 @@ export async function recoverLostAccount(
     return;
   }
 
-  if (owner.userId !== user.id && user.birthDate === null) {
+  if (owner.userId !== user.id && user.createdAt > owner.createdAt) {
     const lostKeys = getUserKeys(owner.userId);
     const records = await persistence.readValue(lostKeys.records, storedRecordsSchema);
     const { epoch } = await api.sendRequest(syncEndpoint, { query: { since: 0 } }, token);
-    if (records && owner.epoch !== epoch) {
-      await persistence.writeValue(getUserKeys(user.id).records, records);
+    const recordsKey = getUserKeys(user.id).records;
+    const hasOwnRecords = (await persistence.readValue(recordsKey, storedRecordsSchema)) !== null;
+    if (records && !hasOwnRecords && owner.epoch !== epoch) {
+      await persistence.writeValue(recordsKey, records);
       await persistence.removeValues(Object.values(lostKeys));
     }
   }

@@ -3,10 +3,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { eq } from 'drizzle-orm';
-import { runWithConnection } from '@/server/db/database';
+import { getBirthDateForAge } from '@/dev/samples/accounts';
 import { users } from '@/server/me/tables';
 import { deleteRecord, saveRecord } from '@/store/records/recordThunks';
+import { updateProfile } from '@/store/session/profile';
 import { selectUser } from '@/store/session/sessionSlice';
 import { buildShift, SAMPLE_JOB } from './support/sampleRecords';
 import { setUpPhones } from './support/setUpPhones';
@@ -17,6 +17,7 @@ const {
   createTwoPhones,
   getDatabaseUrl,
   listServerShifts,
+  queryDatabase,
 } = setUpPhones();
 
 const runCommand = promisify(execFile);
@@ -113,11 +114,22 @@ test('an account newer than the backup gets its records back after signing in ag
   expect(await listServerShifts(contact)).toEqual([shift]);
 });
 
+test('a lost account is recovered after its profile was set up again on another phone', async () => {
+  await backUpDatabase();
+  const { phone, contact, shift } = await createPhoneWithShift();
+
+  await restoreAndRotateEpoch();
+  const { phone: otherPhone } = await createSignedInPhone(contact);
+  await otherPhone.dispatch(updateProfile({ birthDate: getBirthDateForAge(17) }));
+  await phone.sync();
+  await phone.signIn(contact);
+
+  expect(phone.listShifts()).toEqual([shift]);
+});
+
 test("without a restore, a contact's next owner inherits no records", async () => {
   const { phone, contact } = await createPhoneWithShift();
-  await runWithConnection(getDatabaseUrl(), (db) =>
-    db.delete(users).where(eq(users.contact, contact)),
-  );
+  await queryDatabase('delete from users where contact = $1', [contact]);
 
   await phone.sync();
   await phone.signIn(contact);
