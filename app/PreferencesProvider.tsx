@@ -11,7 +11,7 @@ import { createColors } from '@/theme/colors';
 
 /** Provides the language and the theme, which follow the phone unless the user chose them. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
-  const { locale, crashReporter } = useServices();
+  const { locale, applyAppearance, crashReporter } = useServices();
   const preferences = useAppSelector(selectPreferences);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
@@ -27,6 +27,10 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   useEffect(() => {
     locale.applyLayoutDirection(language).catch(crashReporter.reportError);
   }, [locale, language, crashReporter]);
+
+  useEffect(() => {
+    applyAppearance(preferences.appearance);
+  }, [applyAppearance, preferences.appearance]);
 
   return (
     <I18nextProvider i18n={i18n}>

@@ -36,6 +36,10 @@ export async function loadBrowserServices(): Promise<AppServices> {
     reminders: browserReminderScheduler,
     shareSheet: browserShareSheet,
     locale: browserLocale,
+    applyAppearance: (appearance) => {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     haptics: { notifySuccess: () => undefined },
     DateTimePicker: BrowserDateTimePicker,
     RichTextEditor: BrowserRichTextEditor,

@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 import type { Language } from '@/domain/records/fields';
+import type { Appearance } from '@/theme/colors';
 import type { ApiClient } from './api/apiClient';
 import type {
   Clock,
@@ -56,6 +57,8 @@ export interface AppServices {
   reminders: ReminderScheduler;
   shareSheet: ShareSheet;
   locale: DeviceLocale;
+  /** Makes the platform's own dialogs and pickers follow the chosen appearance. */
+  applyAppearance: (appearance: Appearance) => void;
   haptics: Haptics;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   RichTextEditor: ComponentType<RichTextEditorProps>;

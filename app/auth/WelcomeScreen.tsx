@@ -8,7 +8,7 @@ import { StaggeredEntrance } from '@/components/auth/StaggeredEntrance';
 import { WelcomeShape } from '@/components/auth/WelcomeShape';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
-import { Column, Row } from '@/components/common/Layout';
+import { Row } from '@/components/common/Layout';
 import { TextButton } from '@/components/common/TextButton';
 import { Wordmark } from '@/components/common/Wordmark';
 import type { ScreenProps } from '@/constants/routes';
@@ -48,14 +48,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           </AppText>
         </View>
         <StaggeredEntrance index={0}>
-          <Column gap="xs">
-            <AppText role="heading" variant="headline" isCentered>
-              {t('auth.welcome')}
-            </AppText>
-            <AppText color="mutedText" isCentered>
-              {t('auth.explanation')}
-            </AppText>
-          </Column>
+          <AppText role="heading" variant="headline" isCentered>
+            {t('auth.welcome')}
+          </AppText>
         </StaggeredEntrance>
         {reason && (
           <Banner
@@ -65,22 +60,26 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         )}
         <StaggeredEntrance index={1}>
           <ContactVerification
+            explanation={t('auth.explanation')}
+            footer={
+              <Row gap="xl" style={styles.links}>
+                <TextButton
+                  label={t('privacy.title')}
+                  onPress={() => navigation.navigate('Privacy')}
+                />
+                <TextButton
+                  label={t(`common.languages.${otherLanguage}`)}
+                  onPress={languageSwitch.run}
+                />
+              </Row>
+            }
             verifyLabel={t('auth.signIn')}
             onStart={(request) => dispatch(startSignIn(request))}
             onVerify={(answer) => dispatch(verifySignIn(answer))}
           />
         </StaggeredEntrance>
-        <StaggeredEntrance index={2}>
-          <Row gap="xl" style={styles.links}>
-            <TextButton label={t('privacy.title')} onPress={() => navigation.navigate('Privacy')} />
-            <TextButton
-              label={t(`common.languages.${otherLanguage}`)}
-              onPress={languageSwitch.run}
-            />
-          </Row>
-        </StaggeredEntrance>
       </View>
-      <StaggeredEntrance index={3}>
+      <StaggeredEntrance index={2}>
         <WelcomeShape />
       </StaggeredEntrance>
     </KeyboardAwareScrollView>
@@ -94,10 +93,10 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     flexGrow: 1,
     justifyContent: 'center',
-    gap: SPACING.xl,
+    gap: SPACING.sm,
     paddingHorizontal: 28,
   },
-  brand: { alignItems: 'center', marginBottom: SPACING.xl },
+  brand: { alignItems: 'center', marginBottom: 40 },
   tagline: { fontSize: 13, letterSpacing: 1.5 },
   links: { justifyContent: 'center' },
 });

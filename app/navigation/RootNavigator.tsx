@@ -53,7 +53,12 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          // A full-screen back swipe on iOS would compete with swipe to delete.
+          fullScreenGestureEnabled: false,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}
       >
         {Object.entries(getAvailableScreens(user)).map(([name, component]) => (
           <Stack.Screen

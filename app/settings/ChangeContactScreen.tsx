@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactVerification } from '@/components/auth/ContactVerification';
-import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { CardHeader } from '@/components/common/CardHeader';
 import { Screen } from '@/components/common/Screen';
@@ -28,8 +27,8 @@ export function ChangeContactScreen({ navigation }: ScreenProps<'ChangeContact'>
           subtitle={t('profile.contact.current')}
         />
       </Card>
-      <AppText color="mutedText">{t('profile.contact.explanation')}</AppText>
       <ContactVerification
+        explanation={t('profile.contact.explanation')}
         verifyLabel={t('profile.contact.confirm')}
         onStart={(request) => dispatch(startContactChange(request))}
         onVerify={async (answer) => {

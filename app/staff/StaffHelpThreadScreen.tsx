@@ -33,13 +33,16 @@ export function StaffHelpThreadScreen({ route }: ScreenProps<'StaffHelpThread'>)
     }
   }, [isUnread, id, markRead]);
 
-  const canReply = request && request.status !== 'closed';
   return (
     <Screen
       title={t('help.threadTitle')}
+      isAnchoredToEnd
       footer={
-        canReply && (
-          <ReplyComposer onSend={(body) => sendReply({ params: { id }, body }).unwrap()} />
+        request && (
+          <ReplyComposer
+            isClosed={request.status === 'closed'}
+            onSend={(body) => sendReply({ params: { id }, body }).unwrap()}
+          />
         )
       }
     >

@@ -7,6 +7,7 @@ import { EmployerMessageForm } from '@/components/evidence/EmployerMessageForm';
 import { RatesUnavailable } from '@/components/pay/RatesUnavailable';
 import type { ScreenProps } from '@/constants/routes';
 import { computePayClaim } from '@/domain/evidence/payClaim';
+import { findRevisedSettlement } from '@/domain/settlement/settlement';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePayLedger } from '@/hooks/usePayLedger';
@@ -29,7 +30,8 @@ export function EmployerMessageScreen({
   if (!ledger) {
     return <NotFoundScreen title={title} />;
   }
-  const claim = computePayClaim(ledger, settlement?.lines ?? [], month);
+  const statement = settlement && (findRevisedSettlement(ledger, settlement) ?? settlement);
+  const claim = computePayClaim(ledger, statement?.lines ?? [], month);
   if (claim.status === 'ratesUnavailable') {
     return (
       <Screen title={title}>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/common/EmptyState';
 import { LoadingState } from '@/components/common/LoadingState';
 import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { Screen } from '@/components/common/Screen';
@@ -9,12 +10,14 @@ import type { ScreenProps } from '@/constants/routes';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { usePayLedger } from '@/hooks/usePayLedger';
 import { selectJobLog } from '@/store/records/recordsSlice';
+import { selectRunningClock } from '@/store/records/runningClocks';
 
 export function EndOfWorkScreen({ navigation, route }: ScreenProps<'EndOfWork'>): ReactNode {
   const { t } = useTranslation();
   const { workplaceId } = route.params;
   const log = useAppSelector((state) => selectJobLog(state, workplaceId));
   const ledger = usePayLedger(workplaceId);
+  const runningClock = useAppSelector((state) => selectRunningClock(state, workplaceId));
   const isFocused = useIsFocused();
   const isEnded = Boolean(log?.settlement);
 
@@ -32,6 +35,22 @@ export function EndOfWorkScreen({ navigation, route }: ScreenProps<'EndOfWork'>)
     return (
       <Screen title={t('settlement.wizard.title')}>
         <LoadingState />
+      </Screen>
+    );
+  }
+  // An ended job refuses new shifts, so the running one would be left out of the settlement.
+  if (runningClock) {
+    return (
+      <Screen title={t('settlement.wizard.title')}>
+        <EmptyState
+          icon={{ name: 'stopwatch-outline', color: 'orange' }}
+          title={t('settlement.wizard.clockRunning.title')}
+          message={t('settlement.wizard.clockRunning.message')}
+          action={{
+            label: t('settlement.wizard.clockRunning.action'),
+            onPress: () => navigation.popTo('Drawer', { screen: 'Home' }),
+          }}
+        />
       </Screen>
     );
   }

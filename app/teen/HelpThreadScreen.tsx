@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { NotFoundScreen } from '@/components/common/NotFoundScreen';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
@@ -48,10 +47,15 @@ export function HelpThreadScreen({ navigation, route }: ScreenProps<'HelpThread'
   return (
     <Screen
       title={title}
+      isAnchoredToEnd
       footer={
-        !isClosed && (
-          <ReplyComposer onSend={(body) => sendReply({ params: { id }, body }).unwrap()} />
-        )
+        <ReplyComposer
+          isClosed={isClosed}
+          onSend={(body) => sendReply({ params: { id }, body }).unwrap()}
+          onStartNewRequest={(body) =>
+            navigation.navigate('HelpForm', { topic: request.topic, body })
+          }
+        />
       }
     >
       <RefreshErrorBanner error={error} onRetry={refetch} />
@@ -60,13 +64,6 @@ export function HelpThreadScreen({ navigation, route }: ScreenProps<'HelpThread'
         {request.workplaceId !== null && !isClosed && <ConsentRow request={request} />}
       </Card>
       <MessageList request={request} viewerRole="teen" teenLabel={t('help.you')} />
-      {isClosed && (
-        <Banner
-          tone="neutral"
-          message={t('help.closedNotice')}
-          action={{ label: t('help.newRequest'), onPress: () => navigation.replace('HelpForm') }}
-        />
-      )}
     </Screen>
   );
 }

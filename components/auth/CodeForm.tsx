@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -44,6 +44,17 @@ export function CodeForm({
     form.reset();
     showToast({ message: t('auth.codeResent') });
   });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onEditContact();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onEditContact]);
 
   return (
     <Column gap="lg">

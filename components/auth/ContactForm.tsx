@@ -49,6 +49,7 @@ export function ContactForm({ initialContact, onSubmit }: ContactFormProps): Rea
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        inputAccessoryViewButtonLabel={t('auth.sendCode')}
         onSubmitEditing={submission.run}
         style={styles.contact}
         {...CHANNEL_INPUT_PROPS[channel]}

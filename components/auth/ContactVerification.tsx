@@ -1,10 +1,15 @@
 import { type ReactNode, useState } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Column } from '@/components/common/Layout';
 import type { Language } from '@/domain/records/fields';
 import { useLanguage } from '@/hooks/useLanguage';
 import { CodeForm } from './CodeForm';
 import { ContactForm } from './ContactForm';
 
 interface ContactVerificationProps {
+  /** Shown above and below the contact step only. */
+  explanation: string;
+  footer?: ReactNode;
   verifyLabel: string;
   onStart: (request: { contact: string; language: Language }) => Promise<{ challengeId: string }>;
   onVerify: (answer: { challengeId: string; code: string }) => Promise<unknown>;
@@ -12,6 +17,8 @@ interface ContactVerificationProps {
 
 /** The two steps that sign-in and a contact change share: enter a contact, then its code. */
 export function ContactVerification({
+  explanation,
+  footer,
   verifyLabel,
   onStart,
   onVerify,
@@ -27,7 +34,15 @@ export function ContactVerification({
   }
 
   if (challengeId === null) {
-    return <ContactForm initialContact={contact} onSubmit={sendCode} />;
+    return (
+      <Column gap="lg">
+        <AppText color="mutedText" isCentered>
+          {explanation}
+        </AppText>
+        <ContactForm initialContact={contact} onSubmit={sendCode} />
+        {footer}
+      </Column>
+    );
   }
   return (
     <CodeForm

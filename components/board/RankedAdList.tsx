@@ -21,7 +21,8 @@ import { TownCentroidNote } from './TownCentroidNote';
 import { useNearbyAds } from './useNearbyAds';
 
 /** In screen heights. The default of 21 mounts about 80 cards at every change of filter. */
-const RENDER_WINDOW_SIZE = 5;
+const RENDER_WINDOW_SIZE = 3;
+const CARDS_PER_SCREEN = 6;
 
 export function RankedAdList({ origin }: { origin: Coordinates }): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +53,9 @@ export function RankedAdList({ origin }: { origin: Coordinates }): ReactNode {
     <ScreenList
       data={rankedAds}
       windowSize={RENDER_WINDOW_SIZE}
-      keyExtractor={({ ad }) => ad.id}
+      // Cards have no state, so keying by position lets a filter change reuse the mounted ones.
+      keyExtractor={(_item, index) => String(index)}
+      initialNumToRender={CARDS_PER_SCREEN}
       refreshing={refresh.isPending}
       onRefresh={refresh.run}
       renderItem={({ item }) => (

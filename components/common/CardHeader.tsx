@@ -27,7 +27,11 @@ export function CardHeader({
         <AppText variant={isProminent ? 'title' : 'strong'} numberOfLines={3}>
           {title}
         </AppText>
-        {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText variant="detail" numberOfLines={isProminent ? undefined : 3}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </Column>
       {trailing}
     </Row>

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import type { IconName, TileIcon } from '@/theme/icons';
 import { BottomSheet } from './BottomSheet';
 import { IconButton } from './IconButton';
@@ -24,6 +24,12 @@ export function MenuButton({ icon, label, items }: MenuButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const deferredItemRef = useRef<MenuItem | null>(null);
 
+  function openMenu(): void {
+    // A native tap does not blur a text field, and a field that saves on blur must save first.
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function selectItem(item: MenuItem): void {
     setIsOpen(false);
     // iOS cannot present a dialog or a share sheet until this modal has finished closing.
@@ -41,7 +47,7 @@ export function MenuButton({ icon, label, items }: MenuButtonProps): ReactNode {
 
   return (
     <>
-      <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
+      <IconButton icon={icon} label={label} onPress={openMenu} />
       <BottomSheet
         isVisible={isOpen}
         title={label}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { offsetMonth } from '@/domain/calendar';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -22,6 +23,7 @@ export function MonthSelector({
 }: MonthSelectorProps): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useFormatter();
+  useAnnouncement(formatMonth(month));
   return (
     <Card style={styles.card}>
       <IconButton
@@ -30,7 +32,7 @@ export function MonthSelector({
         isDisabled={firstMonth !== undefined && month <= firstMonth}
         onPress={() => onChange(offsetMonth(month, -1))}
       />
-      <AppText variant="value" aria-live="polite" isCentered style={styles.month}>
+      <AppText variant="value" isCentered style={styles.month}>
         {formatMonth(month)}
       </AppText>
       <IconButton

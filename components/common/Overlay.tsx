@@ -4,13 +4,15 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/context/AppThemeContext';
-import { SPACING } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 
 export interface OverlayProps {
   isVisible: boolean;
   title: string;
   /** Called for a tap on the backdrop and for Android's back button. */
   onClose: () => void;
+  /** Focus a field here. Android ignores `autoFocus` before the dialog's window has focus. */
+  onShow?: () => void;
   /** Called on iOS once the closing animation has ended. */
   onDismiss?: () => void;
   children: ReactNode;
@@ -21,6 +23,7 @@ export function Overlay({
   isVisible,
   title,
   onClose,
+  onShow,
   onDismiss,
   position,
   children,
@@ -37,6 +40,7 @@ export function Overlay({
       visible={isVisible}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
+      onShow={onShow}
       onDismiss={onDismiss}
     >
       <KeyboardAvoidingView
@@ -44,7 +48,10 @@ export function Overlay({
         style={[styles.fill, { backgroundColor: colors.backdrop }]}
       >
         <View
-          style={[styles.fill, { justifyContent: position, paddingTop: insets.top + SPACING.xl }]}
+          style={[
+            styles.fill,
+            { justifyContent: position, paddingTop: insets.top + MIN_TOUCH_SIZE + SPACING.sm },
+          ]}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           {children}

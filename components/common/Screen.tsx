@@ -1,13 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/context/AppThemeContext';
 import { CONTENT_COLUMN, SPACING } from '@/theme/metrics';
 import { ScreenHeader } from './ScreenHeader';
-
-/** Space kept under a focused field, so that its error message clears the keyboard too. */
-const FOCUSED_FIELD_MARGIN = 56;
+import { ScreenScrollView } from './ScreenScrollView';
 
 export interface ScreenProps {
   title: ReactNode;
@@ -16,6 +14,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Pass false when a child, such as `ScreenList`, does the scrolling. */
   isScrollable?: boolean;
+  /** Keeps the end of the content in view, as a message thread needs. */
+  isAnchoredToEnd?: boolean;
   children: ReactNode;
 }
 
@@ -24,6 +24,7 @@ export function Screen({
   headerAction,
   footer,
   isScrollable = true,
+  isAnchoredToEnd,
   children,
 }: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
@@ -35,13 +36,13 @@ export function Screen({
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <ScreenHeader title={title} action={headerAction} />
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          tabIndex={0}
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-          keyboardShouldPersistTaps="handled"
+        <ScreenScrollView
+          footerHeight={footer ? footerHeight : 0}
+          isAnchoredToEnd={isAnchoredToEnd}
+          contentStyle={[styles.content, !footer && bottomPadding]}
         >
-          <View style={[styles.content, !footer && bottomPadding]}>{children}</View>
-        </KeyboardAwareScrollView>
+          {children}
+        </ScreenScrollView>
       ) : (
         children
       )}

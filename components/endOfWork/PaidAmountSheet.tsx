@@ -17,13 +17,14 @@ interface PaidAmountSheetProps {
 export function PaidAmountSheet({ workplaceId, month, onClose }: PaidAmountSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useFormatter();
-  const { control, isSaving, save } = usePaidAmountForm(workplaceId, month);
+  const { control, isSaving, focusField, save } = usePaidAmountForm(workplaceId, month);
   const saveAndClose = (): Promise<void> => save(onClose);
 
   return (
     <BottomSheet
       isVisible
       title={formatMonth(month)}
+      onShow={focusField}
       onClose={saveAndClose}
       footer={
         <Button
@@ -34,7 +35,7 @@ export function PaidAmountSheet({ workplaceId, month, onClose }: PaidAmountSheet
         />
       }
     >
-      <PaidAmountField control={control} autoFocus onSubmitEditing={saveAndClose} />
+      <PaidAmountField control={control} onSubmitEditing={saveAndClose} />
     </BottomSheet>
   );
 }

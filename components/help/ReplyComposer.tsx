@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import { Banner } from '@/components/common/Banner';
 import { DiscardGuard } from '@/components/common/form/DiscardGuard';
 import { TextField } from '@/components/common/form/TextField';
 import { IconButton } from '@/components/common/IconButton';
@@ -20,11 +21,19 @@ interface Reply {
   text: string;
 }
 
+interface ReplyComposerProps {
+  onSend: (reply: Reply) => Promise<unknown>;
+  /** The request may be closed while a reply is being typed, so the typed text stays visible. */
+  isClosed: boolean;
+  /** Lets a teen continue a closed request, and any typed text, in a new one. */
+  onStartNewRequest?: (text: string) => void;
+}
+
 export function ReplyComposer({
   onSend,
-}: {
-  onSend: (reply: Reply) => Promise<unknown>;
-}): ReactNode {
+  isClosed,
+  onStartNewRequest,
+}: ReplyComposerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { createUuid } = useServices();
@@ -47,29 +56,40 @@ export function ReplyComposer({
     (message) => form.setError('text', { message }),
   );
 
+  const newRequestAction = onStartNewRequest && {
+    label: t('help.newRequest'),
+    onPress: () => onStartNewRequest(form.getValues('text')),
+  };
   return (
-    <Row gap="xs">
-      <Column isFlexible>
-        <TextField
-          control={form.control}
-          name="text"
-          label={t('help.reply')}
-          placeholder={t('help.reply')}
-          isLabelHidden
-          multiline
-          readOnly={submission.isPending}
-          style={styles.input}
-        />
-      </Column>
-      <IconButton
-        icon="send"
-        label={t('help.sendReply')}
-        color={colors.accent}
-        isDisabled={submission.isPending}
-        onPress={submission.run}
-      />
+    <>
+      {isClosed && (
+        <Banner tone="neutral" message={t('help.closedNotice')} action={newRequestAction} />
+      )}
+      {(!isClosed || isDirty) && (
+        <Row gap="xs">
+          <Column isFlexible>
+            <TextField
+              control={form.control}
+              name="text"
+              label={t('help.reply')}
+              placeholder={t('help.reply')}
+              isLabelHidden
+              multiline
+              readOnly={submission.isPending}
+              style={styles.input}
+            />
+          </Column>
+          <IconButton
+            icon="send"
+            label={t('help.sendReply')}
+            color={colors.accent}
+            isDisabled={submission.isPending || isClosed}
+            onPress={submission.run}
+          />
+        </Row>
+      )}
       <DiscardGuard hasUnsavedChanges={isDirty} />
-    </Row>
+    </>
   );
 }
 

@@ -1,10 +1,10 @@
-import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, use, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RichEditor } from 'react-native-pell-rich-editor';
-import { Column } from '@/components/common/Layout';
 import { useAppTheme } from '@/context/AppThemeContext';
+import { ScreenScrollContext } from '@/context/ScreenScrollContext';
 import type { RichTextEditorProps } from '@/services/appServices';
-import { CORNER_RADIUS } from '@/theme/metrics';
+import { CORNER_RADIUS, SPACING } from '@/theme/metrics';
 import { EditorToolbar, type TextFormat } from './EditorToolbar';
 
 /** Missing from the library's types. By default it prefixes `tel:` links with `https://`. */
@@ -19,6 +19,8 @@ export function PellRichTextEditor({
 }: RichTextEditorProps): ReactNode {
   const { colors } = useAppTheme();
   const editorRef = useRef<RichEditor>(null);
+  const containerRef = useRef<View>(null);
+  const scrollToView = use(ScreenScrollContext);
   const [html, setHtml] = useState(initialHtml);
   const [activeFormats, setActiveFormats] = useState<string[]>([]);
 
@@ -45,7 +47,7 @@ export function PellRichTextEditor({
   }
 
   return (
-    <Column gap="xs">
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <EditorToolbar
         activeFormats={activeFormats}
         onApplyFormat={applyFormat}
@@ -71,14 +73,17 @@ export function PellRichTextEditor({
             cssText: `a { color: ${colors.accentText}; }`,
           }}
           editorInitializedCallback={subscribeToSelection}
+          // The keyboard-aware scroll view follows only native text inputs, not a WebView.
+          onFocus={() => scrollToView?.(containerRef.current)}
           onChange={updateHtml}
         />
       </View>
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: SPACING.xs },
   // The text scrolls inside a frame that fits, with the toolbar, above the keyboard.
   frame: { height: 260, overflow: 'hidden', borderWidth: 1, borderRadius: CORNER_RADIUS },
 });

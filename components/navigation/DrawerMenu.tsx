@@ -46,7 +46,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
                 key={name}
                 accessibilityState={{ selected: isCurrent }}
                 tabIndex={isClosed ? -1 : 0}
-                onPress={() => navigation.navigate(name)}
+                onPress={() => (isCurrent ? navigation.closeDrawer() : navigation.navigate(name))}
                 style={[styles.item, isCurrent && { backgroundColor: colors.accentTint }]}
               >
                 <IconTile icon={DESTINATION_ICONS[name]} size={40} />

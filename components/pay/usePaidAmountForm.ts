@@ -17,6 +17,7 @@ export interface PaidAmountForm {
   control: Control<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>;
   isDirty: boolean;
   isSaving: boolean;
+  focusField: () => void;
   /** Calls `onSaved` once storage has the typed amount. Otherwise the field shows the error. */
   save: (onSaved?: (actualPaid: number | null) => void) => Promise<void>;
 }
@@ -26,7 +27,7 @@ export function usePaidAmountForm(workplaceId: string, month: string): PaidAmoun
   const storedAmount = usePayLedger(workplaceId)?.paidAnswersByMonth.get(month)?.actualPaid ?? null;
   // No thousands separator: deleting the last digit of "1,728" would turn it into 1.72.
   const storedText = String(storedAmount ?? '');
-  const { control, handleSubmit, reset, setError } = useZodForm(formSchema, {
+  const { control, handleSubmit, reset, setError, setFocus } = useZodForm(formSchema, {
     actualPaid: storedText,
   });
   const { isDirty } = useFormState({ control });
@@ -46,5 +47,11 @@ export function usePaidAmountForm(workplaceId: string, month: string): PaidAmoun
     (message) => setError('actualPaid', { message }),
   );
 
-  return { control, isDirty, isSaving: submission.isPending, save: submission.run };
+  return {
+    control,
+    isDirty,
+    isSaving: submission.isPending,
+    focusField: () => setFocus('actualPaid'),
+    save: submission.run,
+  };
 }

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -29,6 +30,7 @@ export function TownSheet({
 }: TownSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const searchRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const options = searchTowns(query)
     .slice(0, MAX_RESULTS)
@@ -45,9 +47,15 @@ export function TownSheet({
   }
 
   return (
-    <BottomSheet isFullHeight isVisible={isVisible} title={title} onClose={closeSheet}>
+    <BottomSheet
+      isFullHeight
+      isVisible={isVisible}
+      title={title}
+      onShow={() => searchRef.current?.focus()}
+      onClose={closeSheet}
+    >
       <AppTextInput
-        autoFocus
+        ref={searchRef}
         isLabelHidden
         label={t('board.towns.search')}
         placeholder={t('board.towns.search')}

@@ -23,9 +23,9 @@ export async function addRecords<Kind extends RecordKind>(
   const updatedAt = new Date().toISOString();
   const items = contents.map((content) => ({
     id: randomUUID(),
+    updatedAt,
     ...content,
     writeId: randomUUID(),
-    updatedAt,
   }));
 
   const rows = [];

@@ -37,7 +37,8 @@ function getMonthAgo(monthCount: number): string {
 function listShifts(dates: string[], shiftsByWeekday: typeof WEEKLY_SHIFTS): { date: string }[] {
   return dates.flatMap((date) => {
     const times = shiftsByWeekday.get(getWeekday(date));
-    return times ? [{ date, ...times, createdAt: `${date}T20:30:00Z` }] : [];
+    const createdAt = `${date}T20:30:00Z`;
+    return times ? [{ date, ...times, createdAt, updatedAt: createdAt }] : [];
   });
 }
 

@@ -22,7 +22,7 @@ export const help = {
   unnamedTeen: 'Teen',
   reply: 'Write a reply',
   sendReply: 'Send reply',
-  closedNotice: "This request is closed, and staff can't see your job's records through it.",
+  closedNotice: 'This request is closed. No job records are shared through it.',
   consent: "Share this job's records with staff",
   consentGiven: "Staff can see this job's shifts and pay, and your birth date. Untick to stop.",
   consentNotGiven: "Tick to let staff see this job's shifts and pay, and your birth date.",

@@ -54,7 +54,7 @@ export const hours = {
     breakMin: 'Unpaid break (minutes)',
     breakLength: '{{minutes}} min break',
     note: 'Note',
-    notePlaceholder: 'Optional, like "asked to stay late"',
+    notePlaceholder: 'Optional, like "stayed late"',
     paidHours: 'Paid time: {{duration}}',
     endsNextDay: 'Ends the next day.',
     clocksBack: 'The clocks go back in this shift, so it has an extra hour.',

@@ -60,6 +60,11 @@ export const settlement = {
     },
   },
   wizard: {
+    clockRunning: {
+      title: "You're still clocked in",
+      message: 'Clock out first, so that your last shift is counted.',
+      action: 'Go to the clock',
+    },
     title: 'End of work',
     progress: 'Step {{step}} of {{stepCount}} · {{name}}',
     steps: { ending: 'Last day', notice: 'Notice', review: 'Review', confirm: 'Confirm' },

@@ -71,7 +71,7 @@ export const home: HebrewTranslation<typeof english> = {
   },
   firstRun: {
     title: 'טוב שבאת!',
-    titleWithName: '{{name}}, טוב שבאת!',
+    titleWithName: 'טוב שבאת, {{name}}!',
     subtitle: 'שלושה צעדים כדי לדעת מה מגיע לך',
     steps: {
       job: { title: 'מוסיפים את העבודה', subtitle: 'שם המעסיק והשכר לשעה' },

@@ -62,6 +62,11 @@ export const settlement: HebrewTranslation<typeof english> = {
     },
   },
   wizard: {
+    clockRunning: {
+      title: 'שעון המשמרת עדיין פועל',
+      message: 'צריך קודם לצאת מהמשמרת, כדי שגם היא תיספר.',
+      action: 'לשעון המשמרת',
+    },
     title: 'סיום עבודה',
     progress: 'שלב {{step}} מתוך {{stepCount}} · {{name}}',
     steps: { ending: 'היום האחרון', notice: 'הודעה מוקדמת', review: 'סיכום', confirm: 'אישור' },

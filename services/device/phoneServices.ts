@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { AppServices } from '../appServices';
 import { haptics } from './haptics';
 import { linkOpener } from './links';
@@ -19,6 +20,8 @@ export function createPhoneServices(apiUrl: string): PhoneServices {
     reminders: createReminderScheduler(),
     shareSheet,
     locale: deviceLocale,
+    applyAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     haptics,
   };
 }

@@ -111,3 +111,9 @@ test('the chosen language survives a restart', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'פתיחת התפריט' })).toBeVisible();
 });
+
+test("pressing the current screen's drawer entry closes the drawer", async ({ page }) => {
+  await openDrawerEntry(page, 'Profile');
+
+  await expect(page.getByRole('navigation')).toHaveCount(0);
+});

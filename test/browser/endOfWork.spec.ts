@@ -138,3 +138,17 @@ test('an end date before the last shift is refused', async ({ page, backend, ope
   await submitEnding(page, 'fired', addDays(PAST_MONDAY, -1));
   await expect(page.getByRole('alert')).toContainText("so it can't end before then");
 });
+
+test('the wizard asks for a clock-out while the clock is running', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  await openApp(await createTeenWithSeniority(backend, 6));
+  await pressButton(page, 'Clock in');
+  await openHours(page);
+  await openJobMenuItem(page, 'End of work');
+  await pressButton(page, 'Go to the clock');
+
+  await expect(page.getByRole('button', { name: 'Clock out' })).toBeVisible();
+});

@@ -160,3 +160,40 @@ test('a teen withdraws consent from the thread', async ({ page, backend, openApp
     staff.sendRequest(staffHelpEndpoints.getSharedJob, { params: { id } }),
   ).rejects.toMatchObject({ code: 'consent_required' });
 });
+
+test('a long thread opens at its newest reply', async ({ page, backend, openApp }) => {
+  const teen = await createTeen(backend);
+  const { id } = await createRequest(teen);
+  for (const text of ['A long reply. '.repeat(200), 'The newest reply']) {
+    await teen.sendRequest(helpEndpoints.reply, { params: { id }, body: { text } });
+  }
+  await openApp(teen);
+  await openDrawerEntry(page, 'Help');
+  await pressButton(page, /trial shift/);
+
+  await expect(page.getByText('The newest reply')).toBeInViewport();
+});
+
+test('a reply typed while staff close the request moves to a new request', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  const teen = await createTeen(backend);
+  const staff = await createStaff(backend);
+  const { id } = await createRequest(teen);
+  await openApp(teen);
+  await openDrawerEntry(page, 'Help');
+  await pressButton(page, /trial shift/);
+  await page.getByRole('textbox', { name: 'Write a reply' }).fill('One more thing');
+
+  await page.context().setOffline(true);
+  await staff.sendRequest(staffHelpEndpoints.update, {
+    params: { id },
+    body: { status: 'closed' },
+  });
+  await page.context().setOffline(false);
+  await pressButton(page, 'New request');
+
+  await expect(page.getByRole('textbox', { name: 'What happened?' })).toHaveValue('One more thing');
+});

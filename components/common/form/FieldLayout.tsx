@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { Column } from '../Layout';
 
@@ -15,12 +16,13 @@ export function FieldLayout({
   error,
   children,
 }: FieldLayoutProps & { children?: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {label ? <AppText variant="label">{label}</AppText> : null}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="detail" color="errorText">
+        <AppText role="alert" variant="detail" color="errorText">
           {error}
         </AppText>
       ) : null}

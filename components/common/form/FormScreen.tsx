@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { IconName } from '@/theme/icons';
 import { AppText } from '../AppText';
@@ -45,15 +45,16 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   const submission = useAsyncAction(async (submitValues: typeof onSubmit) => {
     setSubmitError(null);
-    await form.handleSubmit(submitValues, () =>
-      AccessibilityInfo.announceForAccessibility(t('common.fixFields')),
-    )();
+    await form.handleSubmit(submitValues)();
   }, setSubmitError);
+
+  const hasFieldErrors = Object.keys(errors).length > 0;
+  useAnnouncement(hasFieldErrors ? t('common.fixFields') : submitError);
 
   const footer = (
     <>
       {submitError !== null && <Banner tone="danger" message={submitError} />}
-      {Object.keys(errors).length > 0 && (
+      {hasFieldErrors && (
         <AppText variant="detail" color="errorText" isCentered>
           {t('common.fixFields')}
         </AppText>
