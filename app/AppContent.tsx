@@ -6,7 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { loadStoredData } from '@/store/session/loadStoredData';
 import { selectLoadStatus, selectUser } from '@/store/session/sessionSlice';
-import { RootNavigator } from './navigation/RootNavigator';
+import { StackNavigator } from './navigation/StackNavigator';
 import { PreferencesProvider } from './PreferencesProvider';
 
 /** Renders nothing behind the splash screen until the stored data has been read. */
@@ -39,7 +39,7 @@ export function AppContent(): ReactNode {
       ) : (
         // The key discards all screens and toasts when the user changes.
         <ToastProvider key={userId}>
-          <RootNavigator />
+          <StackNavigator />
         </ToastProvider>
       )}
     </PreferencesProvider>

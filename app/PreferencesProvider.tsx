@@ -6,6 +6,7 @@ import { type AppTheme, AppThemeContext } from '@/context/AppThemeContext';
 import { useServices } from '@/context/ServicesContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { createI18n } from '@/locales/createI18n';
+import { getTextDirection } from '@/locales/textDirection';
 import { selectPreferences } from '@/store/settings/preferences';
 import { createColors } from '@/theme/colors';
 
@@ -20,7 +21,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   const scheme = preferences.appearance === 'system' ? systemScheme : preferences.appearance;
   const theme: AppTheme = {
     scheme,
-    direction: language === 'he' ? 'rtl' : 'ltr',
+    direction: getTextDirection(language),
     colors: createColors(scheme, preferences.accent),
   };
 

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { authEndpoints } from '@/domain/api/auth';
+import { isEmailContact } from '@/domain/records/user';
 import type { ApiClient } from '@/services/api/apiClient';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
 import { parseSettings } from '@/server/settings';
@@ -56,7 +57,7 @@ export async function startBackend(
 }
 
 export function getCatcher(backend: Backend, contact: string): Catcher {
-  return contact.includes('@') ? backend.mail : backend.sms;
+  return isEmailContact(contact) ? backend.mail : backend.sms;
 }
 
 /** Starts a sign-in for `contact`, which must be normalised, and reads the code that it sends. */

@@ -19,12 +19,12 @@ export function toDayNumber(date: string): number {
 }
 
 /** Several times faster than `format`, which the pay engine would call for every month. */
-function toDate(moment: dayjs.Dayjs): string {
-  return moment.toISOString().slice(0, DATE_FORMAT.length);
+function formatIsoDate(dateTime: dayjs.Dayjs): string {
+  return dateTime.toISOString().slice(0, DATE_FORMAT.length);
 }
 
 export function fromDayNumber(dayNumber: number): string {
-  return toDate(dayjs.utc(dayNumber * MS_PER_DAY));
+  return formatIsoDate(dayjs.utc(dayNumber * MS_PER_DAY));
 }
 
 /** 0 is Sunday. */
@@ -38,7 +38,7 @@ export function addDays(date: string, dayCount: number): string {
 
 /** Clamps to the last day of the resulting month. */
 export function addMonths(date: string, monthCount: number): string {
-  return toDate(dayjs.utc(Date.parse(date)).add(monthCount, 'month'));
+  return formatIsoDate(dayjs.utc(Date.parse(date)).add(monthCount, 'month'));
 }
 
 /** Counts both `from` and `to`. */

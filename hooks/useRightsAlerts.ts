@@ -7,7 +7,7 @@ import { selectRateTables } from '@/store/caches/cachesSlice';
 import { selectJobLogs } from '@/store/records/recordsSlice';
 import { useAppSelector } from './useAppStore';
 import { useToday } from './useClock';
-import { useBirthDate } from './useUser';
+import { useBirthDate } from './useSignedInUser';
 
 const NEW_SHIFT_ID = 'new';
 

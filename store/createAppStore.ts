@@ -1,7 +1,7 @@
 import { configureStore, createListenerMiddleware, isAnyOf, type Store } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 import type { Unsubscribe } from '@/services/device/types';
 import { baseApi } from './api/baseApi';
-import { createMutex } from './mutex';
 import { createPersistence } from './persistence/createPersistence';
 import { createTokenStore } from './persistence/createTokenStore';
 import { rootReducer } from './rootReducer';
@@ -22,7 +22,7 @@ export function createAppStore({ storage, secureStorage, ...services }: StoreSer
     ...services,
     persistence: createPersistence(storage),
     tokenStore: createTokenStore(secureStorage),
-    storageMutex: createMutex(),
+    storageMutex: new Mutex(),
     session: null,
   };
 

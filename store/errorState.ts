@@ -2,10 +2,10 @@ import { type AppError, isAppError } from '@/services/appError';
 import type { CrashReporter } from '@/services/device/types';
 
 /** The serializable form of an `AppError`. */
-export type ErrorState = Pick<AppError, 'name' | 'code'>;
+export type SerializedAppError = Pick<AppError, 'name' | 'code'>;
 
 /** Anything but an `AppError` is a defect: it is reported and shown as `internal`. */
-export function captureError(error: unknown, crashReporter: CrashReporter): ErrorState {
+export function captureError(error: unknown, crashReporter: CrashReporter): SerializedAppError {
   if (isAppError(error)) {
     return { name: error.name, code: error.code };
   }

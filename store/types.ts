@@ -1,6 +1,6 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Mutex } from 'async-mutex';
 import type { AppServices } from '@/services/appServices';
-import type { Mutex } from './mutex';
 import type { Persistence } from './persistence/createPersistence';
 import type { TokenStore } from './persistence/createTokenStore';
 import type { rootReducer } from './rootReducer';

@@ -5,7 +5,7 @@ import { DrawerMenu } from '@/components/navigation/DrawerMenu';
 import { ReminderController } from '@/components/reminder/ReminderController';
 import type { DrawerParamList } from '@/constants/routes';
 import type { User } from '@/domain/records/user';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { CORNER_RADIUS } from '@/theme/metrics';
 import { DRAWER_SCREENS } from './screens';
 
@@ -22,7 +22,7 @@ function listDestinations({ role, birthDate }: User): readonly (keyof DrawerPara
 }
 
 export function DrawerNavigator(): ReactNode {
-  const user = useUser();
+  const user = useSignedInUser();
   return (
     <>
       <Drawer.Navigator

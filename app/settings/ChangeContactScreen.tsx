@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { useShowToast } from '@/context/ToastContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { startContactChange, verifyContactChange } from '@/store/session/profile';
 
 export function ChangeContactScreen({ navigation }: ScreenProps<'ChangeContact'>): ReactNode {
@@ -16,7 +16,7 @@ export function ChangeContactScreen({ navigation }: ScreenProps<'ChangeContact'>
   const { formatContact } = useFormatter();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const { contact } = useUser();
+  const { contact } = useSignedInUser();
 
   return (
     <Screen title={t('profile.contact.title')}>

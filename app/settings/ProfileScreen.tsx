@@ -11,14 +11,14 @@ import { useAccountActions } from '@/components/profile/useAccountActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { selectSyncStatus } from '@/store/sync/syncSelectors';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatContact } = useFormatter();
   const navigation = useAppNavigation();
-  const user = useUser();
+  const user = useSignedInUser();
   const syncStatus = useAppSelector(selectSyncStatus);
   const accountActions = useAccountActions();
   const hasTeenProfile = user.birthDate !== null;

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { ArticleEditor } from '@/components/library/ArticleEditor';
 import type { ScreenProps } from '@/constants/routes';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -15,7 +15,7 @@ export function StaffArticleFormScreen({
   const [article] = useState(() => articles.find(({ id }) => id === params?.articleId));
 
   if (params && !article) {
-    return <NotFoundScreen title={t('library.editor.editTitle')} />;
+    return <MissingRecordScreen title={t('library.editor.editTitle')} />;
   }
   return <ArticleEditor article={article} />;
 }

@@ -5,7 +5,7 @@ import { RefreshErrorBanner } from '@/components/common/RefreshErrorBanner';
 import { Screen } from '@/components/common/Screen';
 import { MessageList } from '@/components/help/MessageList';
 import { ReplyComposer } from '@/components/help/ReplyComposer';
-import { CaseCard } from '@/components/staffHelp/CaseCard';
+import { HelpAssignmentCard } from '@/components/staffHelp/HelpAssignmentCard';
 import { TeenDetailsCard } from '@/components/staffHelp/TeenDetailsCard';
 import type { ScreenProps } from '@/constants/routes';
 import { REPLY_POLLING } from '@/hooks/useHelpRequests';
@@ -49,7 +49,7 @@ export function StaffHelpThreadScreen({ route }: ScreenProps<'StaffHelpThread'>)
       {request ? (
         <>
           <RefreshErrorBanner error={error} onRetry={refetch} />
-          <CaseCard request={request} />
+          <HelpAssignmentCard request={request} />
           <TeenDetailsCard request={request} />
           <MessageList
             request={request}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { RateTableEditor } from '@/components/rates/RateTableEditor';
 import type { ScreenProps } from '@/constants/routes';
 import { sortNewestFirst } from '@/domain/rateTables/tableStatus';
@@ -19,7 +19,7 @@ export function StaffRateTableFormScreen({
   const title = t(params ? 'rates.editTitle' : 'rates.newTitle');
 
   if (!table) {
-    return <NotFoundScreen title={title} />;
+    return <MissingRecordScreen title={title} />;
   }
   return <RateTableEditor title={title} table={table} isNew={!params} />;
 }

@@ -8,7 +8,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { TileGrid } from '@/components/common/TileGrid';
 import { RateTableReminders } from '@/components/rates/RateTableReminders';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { DESTINATION_ICONS } from '@/theme/icons';
 
 const STAFF_TOOLS = [
@@ -22,7 +22,7 @@ const STAFF_TOOLS = [
 export function StaffScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { name } = useUser();
+  const { name } = useSignedInUser();
 
   return (
     <Screen title={t('common.destinations.Staff')}>

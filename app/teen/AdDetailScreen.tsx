@@ -6,7 +6,7 @@ import { QuestionsSheet } from '@/components/board/QuestionsSheet';
 import { useApplication } from '@/components/board/useApplication';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/constants/routes';
 import { isExpired } from '@/domain/board/expiry';
@@ -23,7 +23,7 @@ export function AdDetailScreen({ route, navigation }: ScreenProps<'AdDetail'>): 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!ad || isExpired(ad, today)) {
-    return <NotFoundScreen title={t('board.ad.title')} />;
+    return <MissingRecordScreen title={t('board.ad.title')} />;
   }
   return (
     <Screen

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { Screen } from '@/components/common/Screen';
 import { EmployerMessageForm } from '@/components/evidence/EmployerMessageForm';
 import { RatesUnavailable } from '@/components/pay/RatesUnavailable';
@@ -11,7 +11,7 @@ import { findRevisedSettlement } from '@/domain/settlement/settlement';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePayLedger } from '@/hooks/usePayLedger';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { selectJobLog } from '@/store/records/recordsSlice';
 import { createEmployerMessage } from '@/utils/evidence/employerMessage';
 
@@ -22,13 +22,13 @@ export function EmployerMessageScreen({
   const { workplaceId, month } = route.params;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { name } = useUser();
+  const { name } = useSignedInUser();
   const ledger = usePayLedger(workplaceId);
   const settlement = useAppSelector((state) => selectJobLog(state, workplaceId)?.settlement);
   const title = t('evidence.menu.message');
 
   if (!ledger) {
-    return <NotFoundScreen title={title} />;
+    return <MissingRecordScreen title={title} />;
   }
   const statement = settlement && (findRevisedSettlement(ledger, settlement) ?? settlement);
   const claim = computePayClaim(ledger, statement?.lines ?? [], month);

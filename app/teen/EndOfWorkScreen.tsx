@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { LoadingState } from '@/components/common/LoadingState';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { Screen } from '@/components/common/Screen';
 import { EndOfWorkWizard } from '@/components/endOfWork/EndOfWorkWizard';
 import type { ScreenProps } from '@/constants/routes';
@@ -29,7 +29,7 @@ export function EndOfWorkScreen({ navigation, route }: ScreenProps<'EndOfWork'>)
   }, [isEnded, isFocused, navigation, workplaceId]);
 
   if (!log || !ledger) {
-    return <NotFoundScreen title={t('settlement.wizard.title')} />;
+    return <MissingRecordScreen title={t('settlement.wizard.title')} />;
   }
   if (isEnded) {
     return (

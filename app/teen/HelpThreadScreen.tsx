@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
 import { RefreshErrorBanner } from '@/components/common/RefreshErrorBanner';
 import { Screen } from '@/components/common/Screen';
@@ -38,7 +38,7 @@ export function HelpThreadScreen({ navigation, route }: ScreenProps<'HelpThread'
         <QueryPlaceholder error={error} onRetry={refetch} />
       </Screen>
     ) : (
-      <NotFoundScreen title={title} />
+      <MissingRecordScreen title={title} />
     );
   }
 

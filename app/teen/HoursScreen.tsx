@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingAddButton } from '@/components/common/FloatingAddButton';
 import { MonthSelector } from '@/components/common/MonthSelector';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { Screen } from '@/components/common/Screen';
 import { HoursCalendar } from '@/components/hours/HoursCalendar';
 import { HoursMenu } from '@/components/hours/HoursMenu';
@@ -24,7 +24,7 @@ export function HoursScreen({ route, navigation }: ScreenProps<'Hours'>): ReactN
   const log = useAppSelector((state) => selectJobLog(state, workplaceId));
   const ledger = usePayLedger(workplaceId);
   if (!log || !ledger) {
-    return <NotFoundScreen title={t('hours.title')} />;
+    return <MissingRecordScreen title={t('hours.title')} />;
   }
 
   const isEnded = log.settlement !== null;

@@ -8,13 +8,13 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { selectPosition } from '@/store/settings/userSettings';
 
 export function JobBoardScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { maxDistanceKm } = useUser();
+  const { maxDistanceKm } = useSignedInUser();
   const origin = useBoardOrigin();
   const position = useAppSelector(selectPosition);
   const positionRequest = usePositionRequest();

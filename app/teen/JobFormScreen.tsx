@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { Screen } from '@/components/common/Screen';
 import { EndedJobDetails } from '@/components/jobs/EndedJobDetails';
 import { JobForm } from '@/components/jobs/JobForm';
@@ -24,7 +24,7 @@ export function JobFormScreen({ route, navigation }: ScreenProps<'JobForm'>): Re
   }
 
   if (route.params && !log) {
-    return <NotFoundScreen title={t('jobs.edit')} />;
+    return <MissingRecordScreen title={t('jobs.edit')} />;
   }
   if (log?.settlement) {
     return (

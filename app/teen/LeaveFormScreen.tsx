@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { LeaveForm } from '@/components/hours/LeaveForm';
 import type { ScreenProps } from '@/constants/routes';
 import { useRetainedJobLog } from '@/hooks/useRetainedJobLog';
@@ -11,7 +11,7 @@ export function LeaveFormScreen({ route }: ScreenProps<'LeaveForm'>): ReactNode 
   const { log, initialLog } = useRetainedJobLog(workplaceId);
   const leave = initialLog?.leaves.find(({ id }) => id === leaveId);
   if (!log || (leaveId && !leave)) {
-    return <NotFoundScreen title={t('hours.leave.edit')} />;
+    return <MissingRecordScreen title={t('hours.leave.edit')} />;
   }
   return <LeaveForm log={log} leave={leave} initialDate={date} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { Screen } from '@/components/common/Screen';
 import { ShareEvidenceButton } from '@/components/evidence/ShareEvidenceButton';
 import { PayHistoryList } from '@/components/pay/PayHistoryList';
@@ -20,7 +20,7 @@ export function PayHistoryScreen({ route }: ScreenProps<'PayHistory'>): ReactNod
   const title = t('payslip.history.title');
 
   if (!log || !ledger) {
-    return <NotFoundScreen title={title} />;
+    return <MissingRecordScreen title={title} />;
   }
   const result = computePayHistory(ledger);
   if (result.status === 'ratesUnavailable') {

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { DiscardGuard } from '@/components/common/form/DiscardGuard';
 import { MonthSelector } from '@/components/common/MonthSelector';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { Screen } from '@/components/common/Screen';
 import { ShareEvidenceButton } from '@/components/evidence/ShareEvidenceButton';
 import { MonthCheckView } from '@/components/pay/MonthCheckView';
@@ -29,7 +29,7 @@ export function PayslipScreen({ navigation, route }: ScreenProps<'Payslip'>): Re
   const { isDirty, isSaving, save } = paidAmountForm;
 
   if (!log || !ledger) {
-    return <NotFoundScreen title={t('payslip.title')} />;
+    return <MissingRecordScreen title={t('payslip.title')} />;
   }
   const result = computePayslip(ledger, month, today);
   // The iOS decimal keypad has no return key, so this button sits directly above it.

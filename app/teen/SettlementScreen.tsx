@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { Screen } from '@/components/common/Screen';
 import { ShareEvidenceButton } from '@/components/evidence/ShareEvidenceButton';
 import { SavedSettlement } from '@/components/pay/SavedSettlement';
@@ -16,7 +16,7 @@ export function SettlementScreen({ route }: ScreenProps<'Settlement'>): ReactNod
   const ledger = usePayLedger(workplaceId);
 
   if (!log?.settlement || !ledger) {
-    return <NotFoundScreen title={t('settlement.title')} />;
+    return <MissingRecordScreen title={t('settlement.title')} />;
   }
   return (
     <Screen

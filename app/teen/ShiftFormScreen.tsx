@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { ShiftForm } from '@/components/hours/ShiftForm';
 import type { ScreenProps } from '@/constants/routes';
 import { useRetainedJobLog } from '@/hooks/useRetainedJobLog';
@@ -11,7 +11,7 @@ export function ShiftFormScreen({ route }: ScreenProps<'ShiftForm'>): ReactNode 
   const { log, initialLog } = useRetainedJobLog(workplaceId);
   const shift = initialLog?.shifts.find(({ id }) => id === shiftId);
   if (!log || (shiftId && !shift)) {
-    return <NotFoundScreen title={t('hours.shift.edit')} />;
+    return <MissingRecordScreen title={t('hours.shift.edit')} />;
   }
   return <ShiftForm log={log} shift={shift} initialDate={date} />;
 }

@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/common/Layout';
 import { TextButton } from '@/components/common/TextButton';
 import { useShowToast } from '@/context/ToastContext';
 import { codeSchema } from '@/domain/api/auth';
+import { isEmailContact } from '@/domain/records/user';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -80,7 +81,7 @@ export function CodeForm({
       <Row isWrapping style={styles.links}>
         <TextButton label={t('auth.resendCode')} disabled={resend.isPending} onPress={resend.run} />
         <TextButton
-          label={t(contact.includes('@') ? 'auth.changeEmail' : 'auth.changePhone')}
+          label={t(isEmailContact(contact) ? 'auth.changeEmail' : 'auth.changePhone')}
           onPress={onEditContact}
         />
       </Row>

@@ -6,6 +6,7 @@ import { TextField } from '@/components/common/form/TextField';
 import { Column } from '@/components/common/Layout';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { challengeRequestSchema } from '@/domain/api/auth';
+import { isEmailContact } from '@/domain/records/user';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useZodForm } from '@/hooks/useZodForm';
 
@@ -24,7 +25,7 @@ interface ContactFormProps {
 export function ContactForm({ initialContact, onSubmit }: ContactFormProps): ReactNode {
   const { t } = useTranslation();
   const [channel, setChannel] = useState<(typeof CHANNELS)[number]>(
-    initialContact.includes('@') ? 'email' : 'phone',
+    isEmailContact(initialContact) ? 'email' : 'phone',
   );
   const form = useZodForm(challengeRequestSchema, { contact: initialContact });
   const submission = useAsyncAction(

@@ -5,7 +5,7 @@ import { Row } from '@/components/common/Layout';
 import type { BoardFilters } from '@/domain/board/ranking';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useJobTypeOptions } from '@/hooks/useJobTypeOptions';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { DISTANCE_STEPS_KM, WAGE_STEPS } from './filterSteps';
 
 export interface BoardFilterProps {
@@ -17,7 +17,7 @@ export function BoardFilterBar({ filters, onChange }: BoardFilterProps): ReactNo
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const jobTypeOptions = useJobTypeOptions();
-  const user = useUser();
+  const user = useSignedInUser();
 
   const distanceOptions = [...new Set([...DISTANCE_STEPS_KM, user.maxDistanceKm])]
     .sort((left, right) => left - right)

@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useLanguage } from '@/hooks/useLanguage';
 import { selectCacheStatus, selectQuestions } from '@/store/caches/cachesSlice';
 import { refreshQuestions } from '@/store/caches/cacheThunks';
+import { toggleItem } from '@/utils/toggleItem';
 
 interface QuestionChecklistProps {
   checkedIds: string[];
@@ -17,14 +18,6 @@ export function QuestionChecklist({ checkedIds, onChange }: QuestionChecklistPro
   const dispatch = useAppDispatch();
   const questions = listQuestionsIn(useAppSelector(selectQuestions), useLanguage());
   const { error } = useAppSelector((state) => selectCacheStatus(state, 'questions'));
-
-  function toggleQuestion(id: string): void {
-    onChange(
-      checkedIds.includes(id)
-        ? checkedIds.filter((checkedId) => checkedId !== id)
-        : [...checkedIds, id],
-    );
-  }
 
   if (questions.length === 0) {
     return <QueryPlaceholder error={error} onRetry={() => dispatch(refreshQuestions())} />;
@@ -37,7 +30,7 @@ export function QuestionChecklist({ checkedIds, onChange }: QuestionChecklistPro
           role="checkbox"
           label={text}
           isChecked={checkedIds.includes(id)}
-          onPress={() => toggleQuestion(id)}
+          onPress={() => onChange(toggleItem(checkedIds, id))}
         />
       ))}
     </View>

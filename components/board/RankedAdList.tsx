@@ -12,7 +12,7 @@ import type { Coordinates } from '@/domain/records/fields';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
-import { useBirthDate, useUser } from '@/hooks/useUser';
+import { useBirthDate, useSignedInUser } from '@/hooks/useSignedInUser';
 import { selectIsOnline } from '@/store/sync/syncSelectors';
 import { BoardFilterBar } from './BoardFilterBar';
 import { NoMatchingAds } from './NoMatchingAds';
@@ -26,7 +26,7 @@ const CARDS_PER_SCREEN = 6;
 
 export function RankedAdList({ origin }: { origin: Coordinates }): ReactNode {
   const { t } = useTranslation();
-  const { prefTypes, minWage, maxDistanceKm } = useUser();
+  const { prefTypes, minWage, maxDistanceKm } = useSignedInUser();
   const age = getAge(useBirthDate(), useToday());
   const legalMinimumWage = useMinimumWage();
   const isOnline = useAppSelector(selectIsOnline);

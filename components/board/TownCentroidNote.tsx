@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/common/Layout';
 import { TextButton } from '@/components/common/TextButton';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { selectPosition } from '@/store/settings/userSettings';
 import { getTownName } from '@/utils/towns/towns';
 import { usePositionRequest } from './usePositionRequest';
@@ -14,7 +14,7 @@ import { usePositionRequest } from './usePositionRequest';
 export function TownCentroidNote(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { city } = useUser();
+  const { city } = useSignedInUser();
   const position = useAppSelector(selectPosition);
   const positionRequest = usePositionRequest();
   if (position || !city) {

@@ -7,7 +7,7 @@ import { CONTENT_COLUMN, SPACING } from '@/theme/metrics';
 import { ScreenHeader } from './ScreenHeader';
 import { ScreenScrollView } from './ScreenScrollView';
 
-export interface ScreenProps {
+export interface ScreenLayoutProps {
   title: ReactNode;
   headerAction?: ReactNode;
   /** Fixed under the content, and above the keyboard while it is open. */
@@ -26,7 +26,7 @@ export function Screen({
   isScrollable = true,
   isAnchoredToEnd,
   children,
-}: ScreenProps): ReactNode {
+}: ScreenLayoutProps): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);

@@ -7,7 +7,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useBirthDate, useUser } from '@/hooks/useUser';
+import { useBirthDate, useSignedInUser } from '@/hooks/useSignedInUser';
 import { AppError } from '@/services/appError';
 import { selectPayLedger } from '@/store/pay/payLedgerSelector';
 import { selectJobLog } from '@/store/records/recordsSlice';
@@ -24,7 +24,7 @@ export function useEvidenceMenuItems(workplaceId: string, scope: EvidenceScope):
   const language = useLanguage();
   const today = useToday();
   const birthDate = useBirthDate();
-  const workerName = useUser().name;
+  const workerName = useSignedInUser().name;
   const month = scope.kind === 'month' ? scope.month : undefined;
 
   function readSource(): EvidenceSource {

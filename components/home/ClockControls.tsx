@@ -15,7 +15,7 @@ import { toLocalDate, toLocalTime } from '@/utils/localTime';
 import { CardLinks } from './CardLinks';
 import { ClockOutSheet } from './ClockOutSheet';
 import { ClockStatus } from './ClockStatus';
-import { endBreak, isClockForgotten } from './clockTimes';
+import { endBreak, isClockForgotten } from '@/store/records/clockTimes';
 import { useClockOut } from './useClockOut';
 
 export function ClockControls({ log, clock }: { log: JobLog; clock: RunningClock }): ReactNode {

@@ -10,7 +10,7 @@ import type { RunningClock } from '@/store/records/runningClocks';
 import { CORNER_RADIUS, SPACING } from '@/theme/metrics';
 import { toLocalTime } from '@/utils/localTime';
 import { describeHours } from '@/utils/pay/payWording';
-import { getBreakMinutes, getElapsedMinutes } from './clockTimes';
+import { getBreakMinutes, getElapsedMinutes } from '@/store/records/clockTimes';
 
 export function ClockStatus({ clock, now }: { clock: RunningClock; now: number }): ReactNode {
   const { t } = useTranslation();

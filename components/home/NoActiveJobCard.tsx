@@ -9,7 +9,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { TextButton } from '@/components/common/TextButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { selectJobLogs } from '@/store/records/recordsSlice';
 import { DESTINATION_ICONS } from '@/theme/icons';
 import { CardLinks } from './CardLinks';
@@ -53,7 +53,7 @@ export function NoActiveJobCard(): ReactNode {
 
 function FirstRunSteps(): ReactNode {
   const { t } = useTranslation();
-  const { name } = useUser();
+  const { name } = useSignedInUser();
   return (
     <>
       <View>

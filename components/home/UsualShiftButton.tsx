@@ -10,11 +10,9 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { saveRecord } from '@/store/records/recordThunks';
+import { NARROW_SCREEN_WIDTH } from '@/theme/metrics';
 import { getClockChangeMinutes } from '@/utils/clockChange';
 import { useShiftSavedToast } from './useShiftSavedToast';
-
-/** On a narrower screen the icon would push the time range onto two lines. */
-const MIN_WIDTH_FOR_ICON = 360;
 
 /** Saves the usual shift on `date` in one tap. Without one that fits, it opens the shift form. */
 export function UsualShiftButton({ log, date }: { log: JobLog; date: string }): ReactNode {
@@ -47,7 +45,7 @@ export function UsualShiftButton({ log, date }: { log: JobLog; date: string }): 
       label={t('home.logging.usualShift', {
         times: formatTimeRange(usualShift.start, usualShift.end),
       })}
-      icon={width < MIN_WIDTH_FOR_ICON ? undefined : 'add'}
+      icon={width < NARROW_SCREEN_WIDTH ? undefined : 'add'}
       isPending={save.isPending}
       onPress={() => save.run(usualShift)}
     />

@@ -8,6 +8,7 @@ import { useAppTheme } from '@/context/AppThemeContext';
 import { getDayOfMonth, getWeekday } from '@/domain/calendar';
 import { useFormatter } from '@/hooks/useFormatter';
 import { CORNER_RADIUS, SPACING } from '@/theme/metrics';
+import { describeCompactHours } from '@/utils/pay/payWording';
 
 interface WeekDayCellProps {
   date: string;
@@ -19,11 +20,10 @@ interface WeekDayCellProps {
 export function WeekDayCell({ date, minutes, isToday, onPress }: WeekDayCellProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatDuration, formatShortDate, formatShortWeekday } = useFormatter();
+  const formatter = useFormatter();
   const isWorked = minutes > 0;
-  const hours =
-    minutes % 60 === 0 ? t('common.hoursShort', { hours: minutes / 60 }) : formatDuration(minutes);
-  const label = `${formatShortDate(date)}: ${isWorked ? hours : t('home.week.noShift')}`;
+  const hours = describeCompactHours(minutes, t, formatter);
+  const label = `${formatter.formatShortDate(date)}: ${isWorked ? hours : t('home.week.noShift')}`;
   const cellStyle = [
     styles.cell,
     {
@@ -35,7 +35,7 @@ export function WeekDayCell({ date, minutes, isToday, onPress }: WeekDayCellProp
   const content = (
     <>
       <AppText variant="caption" {...textProps}>
-        {formatShortWeekday(getWeekday(date))}
+        {formatter.formatShortWeekday(getWeekday(date))}
       </AppText>
       <AppText variant="title" color={isWorked ? 'accentText' : 'text'} {...textProps}>
         {getDayOfMonth(date)}

@@ -11,7 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { type RunningClock, saveClockedShift } from '@/store/records/runningClocks';
 import { describeShiftRefusal } from '@/utils/describeShiftRefusal';
 import { toLocalDate } from '@/utils/localTime';
-import { getElapsedMinutes, isClockForgotten, toClockedTimes } from './clockTimes';
+import { getElapsedMinutes, isClockForgotten, toClockedTimes } from '@/store/records/clockTimes';
 import { useShiftSavedToast } from './useShiftSavedToast';
 
 /** A clock-out that needs the user's check. The clock keeps running until its shift is saved. */

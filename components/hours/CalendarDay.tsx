@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listLeavesInRange } from '@/domain/leaves/leavesInRange';
-import { sumBy } from '@/domain/pay/decimals';
 import { listCountedShifts, type PayLedger } from '@/domain/pay/ledger';
-import { getPaidMinutes } from '@/domain/records/shift';
+import { sumPaidMinutes } from '@/domain/pay/overlaps';
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeCompactHours } from '@/utils/pay/payWording';
 import { DayCell } from './DayCell';
 import { LEAVE_MARKS } from './dayTone';
 
@@ -19,8 +19,9 @@ interface CalendarDayProps {
 export function CalendarDay({ ledger, ...cellProps }: CalendarDayProps): ReactNode {
   const { date } = cellProps;
   const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatter();
-  const createLabel = (description: string): string => `${formatDate(date)}: ${description}`;
+  const formatter = useFormatter();
+  const createLabel = (description: string): string =>
+    `${formatter.formatDate(date)}: ${description}`;
 
   if (ledger.overlappingShifts.some((shift) => shift.date === date)) {
     const label = createLabel(t('hours.notices.overlapTitle'));
@@ -29,11 +30,8 @@ export function CalendarDay({ ledger, ...cellProps }: CalendarDayProps): ReactNo
 
   const shifts = listCountedShifts(ledger, date, date);
   if (shifts.length > 0) {
-    const minutes = sumBy(shifts, ({ shift }) => getPaidMinutes(shift));
-    const caption =
-      minutes % 60 === 0
-        ? t('common.hoursShort', { hours: minutes / 60 })
-        : formatDuration(minutes);
+    const minutes = sumPaidMinutes(shifts);
+    const caption = describeCompactHours(minutes, t, formatter);
     return <DayCell {...cellProps} label={createLabel(caption)} tone="accent" caption={caption} />;
   }
 
@@ -42,5 +40,5 @@ export function CalendarDay({ ledger, ...cellProps }: CalendarDayProps): ReactNo
     const label = createLabel(t(`common.leaveKinds.${leave.kind}`));
     return <DayCell {...cellProps} label={label} {...LEAVE_MARKS[leave.kind]} />;
   }
-  return <DayCell {...cellProps} label={formatDate(date)} />;
+  return <DayCell {...cellProps} label={formatter.formatDate(date)} />;
 }

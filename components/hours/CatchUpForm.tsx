@@ -15,16 +15,13 @@ import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useZodForm } from '@/hooks/useZodForm';
 import { deleteRecords, saveRecords } from '@/store/records/recordThunks';
+import { toggleItem } from '@/utils/toggleItem';
 import { CatchUpCalendar } from './CatchUpCalendar';
 import { createCatchUpFormSchema } from './catchUpFormSchema';
 import { DateRangeFields } from './DateRangeFields';
 import { toShiftTimeValues } from './shiftFormSchema';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { useCloseLogForm } from './useCloseLogForm';
-
-function toggleDate(dates: string[], date: string): string[] {
-  return dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date];
-}
 
 export function CatchUpForm({ log }: { log: JobLog }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +31,7 @@ export function CatchUpForm({ log }: { log: JobLog }): ReactNode {
   const today = useToday();
   const closeForm = useCloseLogForm(log.workplace.id);
   const undo = useAsyncAction((ids: string[]) => dispatch(deleteRecords('shifts', ids)));
-  const [excludedDates, toggleExcludedDate] = useReducer(toggleDate, []);
+  const [excludedDates, toggleExcludedDate] = useReducer(toggleItem<string>, []);
 
   const form = useZodForm(createCatchUpFormSchema(log, excludedDates, today, t), {
     weekdays: [],

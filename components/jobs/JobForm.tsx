@@ -7,7 +7,7 @@ import { SelectField } from '@/components/common/form/SelectField';
 import { TextField } from '@/components/common/form/TextField';
 import { VacationTakenField } from '@/components/pay/VacationTakenField';
 import { useShowToast } from '@/context/ToastContext';
-import { findRateTable } from '@/domain/rates';
+import { findRateTable } from '@/domain/rateTables/lookup';
 import type { JobLog } from '@/domain/records/jobLog';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClock';

@@ -1,7 +1,7 @@
-import { findMinimumWage } from '@/domain/rates';
+import { findMinimumWage } from '@/domain/rateTables/lookup';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClock';
-import { useBirthDate } from '@/hooks/useUser';
+import { useBirthDate } from '@/hooks/useSignedInUser';
 import { selectRateTables } from '@/store/caches/cachesSlice';
 
 /** The user's hourly minimum today. Undefined when no rate table covers today. */

@@ -5,7 +5,7 @@ import { Banner } from '@/components/common/Banner';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { SelectField } from '@/components/common/form/SelectField';
 import { TextField } from '@/components/common/form/TextField';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { DeleteRowButton } from '@/components/staff/DeleteRowButton';
 import { EditConflictDialog } from '@/components/staff/EditConflictDialog';
 import { LanguageTabs } from '@/components/staff/LanguageTabs';
@@ -48,7 +48,7 @@ export function ArticleEditor({ article }: { article: Article | undefined }): Re
 
   const title = t(article ? 'library.editor.editTitle' : 'library.editor.newTitle');
   if (isDeleted) {
-    return <NotFoundScreen title={title} />;
+    return <MissingRecordScreen title={title} />;
   }
   return (
     <FormScreen

@@ -6,6 +6,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Column, Row } from '@/components/common/Layout';
 import { replacePlaceholders } from '@/domain/library/placeholders';
 import type { ArticleContent } from '@/domain/records/article';
+import { getTextDirection } from '@/locales/textDirection';
 import { ArticleBody } from './ArticleBody';
 import { getArticleIcon } from './articleIcons';
 import { useFormatAmount } from './useFormatAmount';
@@ -14,7 +15,7 @@ import { useFormatAmount } from './useFormatAmount';
 export function ArticleView({ article }: { article: ArticleContent }): ReactNode {
   const { t } = useTranslation();
   const formatAmount = useFormatAmount(article.language);
-  const direction = article.language === 'he' ? 'rtl' : 'ltr';
+  const direction = getTextDirection(article.language);
   const textStyle = { writingDirection: direction } as const;
   return (
     <Column gap="lg" style={{ direction }}>

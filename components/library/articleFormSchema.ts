@@ -4,6 +4,7 @@ import { findInvalidPlaceholder } from '@/domain/library/placeholders';
 import { extractPlainText } from '@/domain/library/plainText';
 import { LIMITS } from '@/domain/limits';
 import { type ArticleContent, articleContentSchema } from '@/domain/records/article';
+import { countUtf8Bytes } from '@/store/byteSize';
 
 export type ArticleFormValues = z.input<typeof articleContentSchema>;
 
@@ -11,7 +12,7 @@ function findBodyError(html: string, t: TFunction): string | undefined {
   if (extractPlainText(html) === '') {
     return t('validation.required');
   }
-  if (new TextEncoder().encode(html).length > LIMITS.articleBytes) {
+  if (countUtf8Bytes(html) > LIMITS.articleBytes) {
     return t('library.editor.bodyTooLong');
   }
   const placeholder = findInvalidPlaceholder(html);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getPlaceholderAmount, type PlaceholderName } from '@/domain/library/placeholders';
-import { findRateTable } from '@/domain/rates';
+import { findRateTable } from '@/domain/rateTables/lookup';
 import type { Language } from '@/domain/records/fields';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClock';

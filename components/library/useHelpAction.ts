@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ArticleCategory } from '@/domain/records/article';
 import type { HelpTopic } from '@/domain/records/helpRequest';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { DESTINATION_ICONS, type IconName } from '@/theme/icons';
 
 const HELP_TOPICS_BY_CATEGORY: Record<ArticleCategory, HelpTopic | undefined> = {
@@ -19,7 +19,7 @@ export function useHelpAction(
 ): { label: string; icon: IconName; onPress: () => void } | undefined {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { role } = useUser();
+  const { role } = useSignedInUser();
   if (role === 'staff') {
     return undefined;
   }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAppTheme } from '@/context/AppThemeContext';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { DateTimePickerProps } from '@/services/appServices';
-import { PickerSheet } from './PickerSheet';
+import { PickerSheet } from '@/components/common/form/PickerSheet';
 import { formatPickedDate, getPickerDates } from './pickerValues';
 
 /** iOS takes the 24-hour clock and the day-first order from the locale. */

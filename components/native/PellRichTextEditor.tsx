@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RichEditor } from 'react-native-pell-rich-editor';
 import { useAppTheme } from '@/context/AppThemeContext';
 import { ScreenScrollContext } from '@/context/ScreenScrollContext';
+import { getTextDirection } from '@/locales/textDirection';
 import type { RichTextEditorProps } from '@/services/appServices';
 import { CORNER_RADIUS, SPACING } from '@/theme/metrics';
 import { EditorToolbar, type TextFormat } from './EditorToolbar';
@@ -69,7 +70,7 @@ export function PellRichTextEditor({
             backgroundColor: colors.field,
             color: colors.text,
             caretColor: colors.accent,
-            contentCSSText: `direction: ${language === 'he' ? 'rtl' : 'ltr'};`,
+            contentCSSText: `direction: ${getTextDirection(language)};`,
             cssText: `a { color: ${colors.accentText}; }`,
           }}
           editorInitializedCallback={subscribeToSelection}

@@ -16,7 +16,7 @@ import { UnreadHelpBadge } from '@/components/help/UnreadHelpBadge';
 import type { DrawerParamList } from '@/constants/routes';
 import { useAppTheme } from '@/context/AppThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { DESTINATION_ICONS } from '@/theme/icons';
 import { CORNER_RADIUS, SPACING } from '@/theme/metrics';
 
@@ -24,7 +24,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatContact } = useFormatter();
-  const user = useUser();
+  const user = useSignedInUser();
   const isClosed = useDrawerStatus() === 'closed';
   const destinations = state.routeNames as (keyof DrawerParamList)[];
 

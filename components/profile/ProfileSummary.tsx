@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { CardHeader } from '@/components/common/CardHeader';
 import { getAge } from '@/domain/calendar';
-import { findMinimumWage } from '@/domain/rates';
+import { findMinimumWage } from '@/domain/rateTables/lookup';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { selectRateTables } from '@/store/caches/cachesSlice';
 import { getTownName } from '@/utils/towns/towns';
 
 export function ProfileSummary(): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { name, birthDate, city } = useUser();
+  const { name, birthDate, city } = useSignedInUser();
   const language = useLanguage();
   const today = useToday();
   const rateTables = useAppSelector(selectRateTables);

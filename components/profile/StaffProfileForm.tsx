@@ -4,7 +4,7 @@ import { FormScreen } from '@/components/common/form/FormScreen';
 import { TextField } from '@/components/common/form/TextField';
 import { profileSchema } from '@/domain/records/user';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { useZodForm } from '@/hooks/useZodForm';
 import { updateProfile } from '@/store/session/profile';
 
@@ -19,7 +19,7 @@ export function StaffProfileForm({
 }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const form = useZodForm(staffProfileSchema, { name: useUser().name });
+  const form = useZodForm(staffProfileSchema, { name: useSignedInUser().name });
 
   async function saveProfile(profile: { name: string }): Promise<void> {
     await dispatch(updateProfile(profile));

@@ -15,7 +15,7 @@ import { isEligibleBirthDate, profileSchema } from '@/domain/records/user';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClock';
 import { useJobTypeOptions } from '@/hooks/useJobTypeOptions';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { useZodForm } from '@/hooks/useZodForm';
 import { updateProfile } from '@/store/session/profile';
 import { selectPosition, updateUserSettings } from '@/store/settings/userSettings';
@@ -42,7 +42,7 @@ export function TeenProfileForm({ onSaved, ...screenProps }: TeenProfileFormProp
   const { location } = useServices();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const user = useUser();
+  const user = useSignedInUser();
   const today = useToday();
   const jobTypeOptions = useJobTypeOptions();
   const hasPosition = useAppSelector(selectPosition) !== null;

@@ -5,7 +5,7 @@ import type { MenuItem } from '@/components/common/MenuButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useUser } from '@/hooks/useUser';
+import { useSignedInUser } from '@/hooks/useSignedInUser';
 import { deleteMyData } from '@/store/session/deletion';
 import { signOut } from '@/store/session/endSession';
 import { selectPendingChanges } from '@/store/sync/syncSelectors';
@@ -15,7 +15,7 @@ export function useAccountActions(): { items: MenuItem[]; dialogs: ReactNode } {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const { role } = useUser();
+  const { role } = useSignedInUser();
   const hasPendingChanges = useAppSelector((state) => selectPendingChanges(state).length > 0);
   const [openDialog, setOpenDialog] = useState<'signOut' | 'deletion' | null>(null);
   const signOutAction = useAsyncAction(() => dispatch(signOut()));

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { Column } from '@/components/common/Layout';
-import { NotFoundScreen } from '@/components/common/NotFoundScreen';
+import { MissingRecordScreen } from '@/components/common/MissingRecordScreen';
 import { DeleteRowButton } from '@/components/staff/DeleteRowButton';
 import { EditConflictDialog } from '@/components/staff/EditConflictDialog';
 import { useCachedRowEditor } from '@/components/staff/useCachedRowEditor';
-import { findRateTable } from '@/domain/rates';
+import { findRateTable } from '@/domain/rateTables/lookup';
 import { draftNextTable } from '@/domain/rateTables/nextTable';
 import type { RateTable, StoredRateTable } from '@/domain/records/rateTable';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -60,7 +60,7 @@ export function RateTableEditor({ title, table, isNew }: RateTableEditorProps): 
   }
 
   if (isDeleted) {
-    return <NotFoundScreen title={title} />;
+    return <MissingRecordScreen title={title} />;
   }
   // A new table is a copy of the last, so one must remain.
   const isDeletable = row !== undefined && row.validFrom > today && tables.length > 1;

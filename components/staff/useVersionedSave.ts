@@ -31,7 +31,7 @@ export function useVersionedSave<Content, Stored>({
   const [base, setBase] = useState(initialBase);
   const [conflictingContent, setConflictingContent] = useState<Content | null>(null);
 
-  async function saveOver(content: Content, stored: Stored): Promise<void> {
+  async function saveWithBase(content: Content, stored: Stored): Promise<void> {
     try {
       setBase(await save(content, stored));
     } catch (error) {
@@ -43,7 +43,7 @@ export function useVersionedSave<Content, Stored>({
   }
 
   const overwrite = useAsyncAction(async (content: Content) =>
-    saveOver(content, await fetchLatest()),
+    saveWithBase(content, await fetchLatest()),
   );
   const loadLatest = useAsyncAction(async () => {
     const latest = await fetchLatest();
@@ -53,7 +53,7 @@ export function useVersionedSave<Content, Stored>({
 
   return {
     base,
-    submit: (content) => saveOver(content, base),
+    submit: (content) => saveWithBase(content, base),
     isOverwriting: overwrite.isPending,
     dialogProps: {
       isVisible: conflictingContent !== null,

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { listUnderpaidAges } from '@/domain/board/underpaidAges';
-import { findRateTable } from '@/domain/rates';
+import { findRateTable } from '@/domain/rateTables/lookup';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -4,6 +4,7 @@ import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
 import { useServices } from '@/context/ServicesContext';
 import type { StaffHelpRequest } from '@/domain/records/helpRequest';
+import { isEmailContact } from '@/domain/records/user';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -15,7 +16,7 @@ export function TeenDetailsCard({ request }: { request: StaffHelpRequest }): Rea
   const { formatContact } = useFormatter();
   const navigation = useAppNavigation();
   const { contact } = request.teen;
-  const isEmail = contact.includes('@');
+  const isEmail = isEmailContact(contact);
   const contactUrl = isEmail
     ? `mailto:${contact.split('@').map(encodeURIComponent).join('@')}`
     : `tel:${contact}`;

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { DiscardDialog } from '@/components/common/form/DiscardDialog';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { EditConflictDialog } from '@/components/staff/EditConflictDialog';
 import { LanguageTabs } from '@/components/staff/LanguageTabs';
@@ -74,13 +74,8 @@ export function QuestionsEditor({
       <AppText color="mutedText">{t('staffAds.questions.intro')}</AppText>
       <QuestionFields control={form.control} language={language} />
       <EditConflictDialog {...dialogProps} />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={pendingLanguage !== null}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        isDestructive
         onConfirm={() => pendingLanguage && onChangeLanguage(pendingLanguage)}
         onClose={() => setPendingLanguage(null)}
       />

@@ -1,15 +1,11 @@
-import { z } from 'zod';
 import { sumDecimals } from '@/domain/pay/decimals';
 import { createPayLedger, type PayLedger } from '@/domain/pay/ledger';
 import { computePayslip, type Payslip } from '@/domain/pay/payslip';
-import { rateTableSchema } from '@/domain/records/rateTable';
 import type { SettlementStatement } from '@/domain/records/settlement';
 import { getEarliestEndDate } from '@/domain/settlement/endDate';
 import { computeSettlement } from '@/domain/settlement/settlement';
-import starterRateTables from '@/server/starter/rate-tables.json';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 import type { PayCase } from './payCaseSchema';
-
-export const STARTER_RATE_TABLES = z.array(rateTableSchema).parse(starterRateTables);
 
 export function createCaseLedger(payCase: PayCase): PayLedger {
   const { birthDate, workplace, shifts, leaves, actualPaid, paidInFull, rates } = payCase;

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { PickerSheet } from '@/components/native/PickerSheet';
+import { PickerSheet } from '@/components/common/form/PickerSheet';
 import { clampPickerValue } from '@/components/native/pickerValues';
 import { useAppTheme } from '@/context/AppThemeContext';
 import type { DateTimePickerProps } from '@/services/appServices';

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from
 import { Column } from '@/components/common/Layout';
 import { EditorToolbar, type TextFormat } from '@/components/native/EditorToolbar';
 import { useAppTheme } from '@/context/AppThemeContext';
+import { getTextDirection } from '@/locales/textDirection';
 import type { RichTextEditorProps } from '@/services/appServices';
 
 type EditCommand = [name: string, value?: string];
@@ -81,7 +82,7 @@ export function BrowserRichTextEditor({
         aria-label={label}
         aria-multiline
         contentEditable
-        dir={language === 'he' ? 'rtl' : 'ltr'}
+        dir={getTextDirection(language)}
         dangerouslySetInnerHTML={initialContent}
         onInput={(event) => onChange(event.currentTarget.innerHTML)}
         style={{

@@ -1,3 +1,4 @@
+import { getTextDirection } from '@/locales/textDirection';
 import { deviceLocale } from '@/services/device/locale';
 import type { DeviceLocale } from '@/services/device/types';
 
@@ -6,6 +7,6 @@ export const browserLocale: DeviceLocale = {
 
   async applyLayoutDirection(language) {
     document.documentElement.lang = language;
-    document.documentElement.dir = language === 'he' ? 'rtl' : 'ltr';
+    document.documentElement.dir = getTextDirection(language);
   },
 };

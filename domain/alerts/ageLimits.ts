@@ -1,4 +1,4 @@
-import { findRowForAge } from '../rates';
+import { findRowForAge } from '../rateTables/lookup';
 import type { AgeLimits, RateTable } from '../records/rateTable';
 
 /** The work limits at `age`, or undefined from the table's adult age. */

@@ -1,6 +1,6 @@
 import { addDays, getAge, getBirthday } from '../calendar';
 import { getTerms } from '../pay/terms';
-import { findMinimumWage, findRateTable } from '../rates';
+import { findMinimumWage, findRateTable } from '../rateTables/lookup';
 import type { Workplace } from '../records/workplace';
 import { listShiftsInRange } from '../shifts/shiftsInRange';
 import { findAgeLimits } from './ageLimits';

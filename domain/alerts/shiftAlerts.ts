@@ -1,6 +1,6 @@
 import { addDays, getAge, getWeekStart } from '../calendar';
 import type { LoggedShift } from '../pay/overlaps';
-import { findRateTable } from '../rates';
+import { findRateTable } from '../rateTables/lookup';
 import { findAgeLimits } from './ageLimits';
 import type { AlertInput, ShiftAlert } from './rightsAlert';
 import { listShiftFindings } from './shiftRules';

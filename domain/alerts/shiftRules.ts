@@ -1,10 +1,11 @@
 import { addDays, getWeekday } from '../calendar';
 import { sumBy } from '../pay/decimals';
+import { sumPaidMinutes } from '../pay/overlaps';
 import { getRestWindow } from '../pay/terms';
 import { countWindowMinutes, toDailyWindow, toWeeklyWindow } from '../pay/windows';
 import type { AgeLimits, RateTable } from '../records/rateTable';
 import type { HoursExcess, ShiftFinding } from './rightsAlert';
-import { sumPaidMinutes, type WorkedShift } from './workedShifts';
+import { type WorkedShift } from './workedShifts';
 
 /** One shift of a minor, with the age, table and limits of its date. */
 export interface ShiftContext {

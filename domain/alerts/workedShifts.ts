@@ -1,7 +1,5 @@
 import { addDays } from '../calendar';
-import { sumBy } from '../pay/decimals';
 import { partitionOverlaps, type ShiftInterval } from '../pay/overlaps';
-import { getPaidMinutes } from '../records/shift';
 import type { Workplace } from '../records/workplace';
 import { listShiftsInRange } from '../shifts/shiftsInRange';
 import type { AlertInput } from './rightsAlert';
@@ -27,8 +25,4 @@ export function listWorkedShifts(
     )
     .filter(({ shift }) => shift.date >= from)
     .sort((left, right) => left.start - right.start);
-}
-
-export function sumPaidMinutes(shifts: readonly WorkedShift[]): number {
-  return sumBy(shifts, ({ shift }) => getPaidMinutes(shift));
 }

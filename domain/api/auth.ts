@@ -6,7 +6,7 @@ import { emptyResponseSchema, type Endpoint } from './endpoint';
 export const CODE_LENGTH = 6;
 
 /** A phone number or an e-mail address, as typed. The server normalises it. */
-export const contactSchema = createTextSchema(254).min(1);
+const contactSchema = createTextSchema(254).min(1);
 
 /** Spaces, dashes and direction marks that arrive with a pasted code are dropped. */
 export const codeSchema = z

@@ -2,7 +2,7 @@ import { findAgeLimits } from '../alerts/ageLimits';
 import { getClockMinutes } from '../calendar';
 import { toShiftInterval } from '../pay/overlaps';
 import { countWindowMinutes, toDailyWindow } from '../pay/windows';
-import { getMinimumWage } from '../rates';
+import { getMinimumWage } from '../rateTables/lookup';
 import type { JobAd } from '../records/jobAd';
 import type { AgeLimits, RateTable } from '../records/rateTable';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { getMinimumWage } from '../rates';
+import { getMinimumWage } from '../rateTables/lookup';
 import type { JobAd } from '../records/jobAd';
 import type { RateTable } from '../records/rateTable';
 

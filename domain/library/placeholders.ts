@@ -1,4 +1,4 @@
-import { getMinimumWage } from '../rates';
+import { getMinimumWage } from '../rateTables/lookup';
 import type { RateTable } from '../records/rateTable';
 import { extractPlainText } from './plainText';
 

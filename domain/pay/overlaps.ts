@@ -1,5 +1,6 @@
 import { getClockMinutes, MINUTES_PER_DAY, toDayNumber, toMinuteOfDay } from '../calendar';
 import { getPaidMinutes, type ShiftTimes } from '../records/shift';
+import { sumBy } from './decimals';
 
 export type ShiftClockTimes = Pick<ShiftTimes, 'date' | 'start' | 'end'>;
 export type LoggedShift = ShiftTimes & { id: string };
@@ -17,6 +18,10 @@ export interface ShiftInterval<Shift = LoggedShift> extends Interval {
 export function toShiftInterval<Shift extends ShiftClockTimes>(shift: Shift): ShiftInterval<Shift> {
   const start = toDayNumber(shift.date) * MINUTES_PER_DAY + toMinuteOfDay(shift.start);
   return { shift, start, end: start + getClockMinutes(shift.start, shift.end) };
+}
+
+export function sumPaidMinutes(intervals: readonly ShiftInterval<ShiftTimes>[]): number {
+  return sumBy(intervals, ({ shift }) => getPaidMinutes(shift));
 }
 
 /** The first of `shifts` that shares a minute with `candidate`. Shifts that touch do not overlap. */

@@ -1,4 +1,4 @@
-import { findRateTable } from '../rates';
+import { findRateTable } from '../rateTables/lookup';
 import type { RateTable } from '../records/rateTable';
 
 /** Figures, or the date that no rate table covers. */

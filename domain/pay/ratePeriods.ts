@@ -1,5 +1,5 @@
 import { getBirthday } from '../calendar';
-import { findRateTable, getMinimumWage } from '../rates';
+import { findRateTable, getMinimumWage } from '../rateTables/lookup';
 import type { RateTable } from '../records/rateTable';
 import type { PayInput } from './payLog';
 import { getRestWindow, getTerms, type Terms } from './terms';

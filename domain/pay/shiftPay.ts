@@ -1,7 +1,7 @@
 import { getMonthEnd, getMonthStart } from '../calendar';
-import { getPaidMinutes } from '../records/shift';
-import { fromHundredths, sumBy, toHundredths } from './decimals';
+import { fromHundredths, toHundredths } from './decimals';
 import { listCountedShifts, type PayLedger } from './ledger';
+import { sumPaidMinutes } from './overlaps';
 import { type PayResult, toPayResult } from './payResult';
 import { type HourlyKind, type PricedShift, priceShifts, sumWages } from './pricing';
 
@@ -45,6 +45,6 @@ export function getMonthHours(
   const shifts = listCountedShifts(ledger, getMonthStart(month), getMonthEnd(month));
   return {
     shiftCount: shifts.length,
-    minutes: sumBy(shifts, ({ shift }) => getPaidMinutes(shift)),
+    minutes: sumPaidMinutes(shifts),
   };
 }

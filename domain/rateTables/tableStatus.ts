@@ -1,4 +1,4 @@
-import { findRateTable } from '../rates';
+import { findRateTable } from './lookup';
 import type { RateTable } from '../records/rateTable';
 import { getNextWageChangeDate } from './nextTable';
 

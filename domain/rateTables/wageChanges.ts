@@ -1,5 +1,5 @@
 import { toHundredths } from '../pay/decimals';
-import { getMinimumWage } from '../rates';
+import { getMinimumWage } from './lookup';
 import type { RateTable } from '../records/rateTable';
 
 /** A minimum wage that moves by more than this is probably a typing mistake. */

@@ -37,6 +37,9 @@ export const ARTICLE_TOPICS = [
 ] as const;
 export type ArticleTopic = (typeof ARTICLE_TOPICS)[number];
 
+/** The only links that an article keeps. */
+export const ARTICLE_LINK_PATTERN = /^(https:\/\/|tel:|mailto:)\S+$/;
+
 export const articleContentSchema = z.object({
   category: z.enum(ARTICLE_CATEGORIES),
   title: createTextSchema(LIMITS.titleLength).min(1),

@@ -19,7 +19,7 @@ export const helpRequestContentSchema = z.object({
 });
 export type HelpRequestContent = z.infer<typeof helpRequestContentSchema>;
 
-export const helpReplySchema = z.object({
+const helpReplySchema = z.object({
   id: idSchema,
   role: z.enum(['teen', 'staff']),
   /** The author's display name, empty when they have none. Never a contact. */

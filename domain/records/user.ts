@@ -48,3 +48,7 @@ export function isEligibleBirthDate(birthDate: string, today: string): boolean {
   const age = getAge(birthDate, today);
   return age >= LIMITS.minUserAge && age <= LIMITS.maxUserAge;
 }
+
+export function isEmailContact(contact: string): boolean {
+  return contact.includes('@');
+}

@@ -12,7 +12,7 @@ import {
 } from './fields';
 import { syncMetadataSchema } from './syncMetadata';
 
-export const termChangeSchema = z.object({
+const termChangeSchema = z.object({
   from: dateSchema,
   hourlyWage: hourlyWageSchema,
   travelPerDay: travelPerDaySchema,

@@ -5,7 +5,7 @@ import type { JobLog } from '../records/jobLog';
 import { findConflictingShift } from './shiftRefusal';
 import { listShiftsInRange } from './shiftsInRange';
 
-export const MAX_CATCH_UP_DAYS = 366;
+const MAX_CATCH_UP_DAYS = 366;
 
 /** The same hours on each of `weekdays` (0 is Sunday) from `from` to `to`. */
 export interface CatchUpPattern {
@@ -29,7 +29,7 @@ function findConflict(
   { shifts, leaves }: LoggedRecords,
 ): CatchUpDay['conflict'] {
   const { date } = candidate;
-  // A logged date is skipped even without an overlap: its real hours outrank the usual ones.
+  // A logged date is skipped even without an overlap: its real hours take precedence over the usual ones.
   if (shifts.some((shift) => shift.date === date) || findConflictingShift(candidate, shifts)) {
     return 'shift';
   }

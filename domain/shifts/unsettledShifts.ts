@@ -1,8 +1,8 @@
-import { sumBy } from '../pay/decimals';
 import type { PayLedger } from '../pay/ledger';
+import { sumPaidMinutes } from '../pay/overlaps';
 import type { JobLog } from '../records/jobLog';
 import type { Settlement } from '../records/settlement';
-import { getPaidMinutes, type Shift } from '../records/shift';
+import { type Shift } from '../records/shift';
 
 /** True for a shift that another phone wrote after the settlement, or dated after the job's end. */
 export function isShiftUnsettled(shift: Shift, settlement: Settlement | null): boolean {
@@ -17,7 +17,7 @@ export function hasUnsettledShifts({ shifts, settlement }: JobLog, ledger: PayLe
   if (!settlement) {
     return false;
   }
-  const minutes = sumBy(ledger.countedShifts, ({ shift }) => getPaidMinutes(shift));
+  const minutes = sumPaidMinutes(ledger.countedShifts);
   return (
     minutes !== settlement.minutesWorked ||
     shifts.some((shift) => isShiftUnsettled(shift, settlement))

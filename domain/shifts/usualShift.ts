@@ -3,7 +3,7 @@ import type { ShiftTimes } from '../records/shift';
 
 export type UsualShift = Pick<ShiftTimes, 'start' | 'end' | 'breakMin'>;
 
-/** Long enough to outvote one unusual week, and short enough to follow a new schedule. */
+/** Long enough to outnumber one unusual week, and short enough to follow a new schedule. */
 const RECENT_DAY_COUNT = 5 * 7;
 
 function hasSameTimes(left: UsualShift, right: UsualShift): boolean {

@@ -1,10 +1,10 @@
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { ServerErrorCode } from '@/domain/api/errors';
+import { isEmailContact } from '@/domain/records/user';
 import type { Database } from '@/server/db/database';
 import { throwDatabaseUnavailable } from '@/server/db/databaseErrors';
 import { ApiError } from '@/server/http/apiError';
-import { isEmailContact } from '@/server/messaging/contacts';
 import type { Settings } from '@/server/settings';
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '@/server/time';
 import { computeHmac } from './computeHmac';

@@ -1,12 +1,11 @@
 import { LANGUAGES } from '@/domain/records/fields';
-import { rateTableSchema } from '@/domain/records/rateTable';
 import { sanitizeArticle } from '@/server/library/sanitizeArticle';
 import { articles } from '@/server/library/tables';
 import { insertQuestions } from '@/server/questions/questionQueries';
 import { rateTables } from '@/server/rates/tables';
 import { STARTER_ARTICLES } from '@/server/starter/articles';
 import { STARTER_QUESTIONS } from '@/server/starter/questions';
-import starterRateTables from '@/server/starter/rate-tables.json';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 import { syncState } from '@/server/sync/tables';
 import type { Executor } from './database';
 import { appliedDataMigrations } from './tables';
@@ -20,7 +19,7 @@ const DATA_MIGRATIONS: Record<string, (transaction: Executor) => Promise<unknown
   'starter-rate-tables': (transaction) =>
     transaction
       .insert(rateTables)
-      .values(starterRateTables.map((table) => ({ data: rateTableSchema.parse(table) })))
+      .values(STARTER_RATE_TABLES.map((data) => ({ data })))
       .onConflictDoNothing(),
   'starter-questions': async (transaction) => {
     for (const language of LANGUAGES) {

@@ -1,11 +1,10 @@
 import { FilterXSS } from 'xss';
 import { LIMITS } from '@/domain/limits';
-import type { ArticleContent } from '@/domain/records/article';
+import { ARTICLE_LINK_PATTERN, type ArticleContent } from '@/domain/records/article';
 import { ApiError } from '@/server/http/apiError';
 
 const BLOCK_TAGS = ['p', 'div', 'h1', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote'];
 const INLINE_TAGS = ['br', 'b', 'strong', 'i', 'em', 'u'];
-const ALLOWED_LINK = /^(https:\/\/|tel:|mailto:)/;
 
 const htmlFilter = new FilterXSS({
   allowList: {
@@ -15,7 +14,8 @@ const htmlFilter = new FilterXSS({
   stripIgnoreTag: true,
   stripIgnoreTagBody: ['script', 'style'],
   // An empty string drops the attribute. Undefined applies the allowlist and default escaping.
-  onTagAttr: (_tag, name, value) => (name === 'href' && !ALLOWED_LINK.test(value) ? '' : undefined),
+  onTagAttr: (_tag, name, value) =>
+    name === 'href' && !ARTICLE_LINK_PATTERN.test(value) ? '' : undefined,
 });
 
 /** Reduces `body` to the allowlist, then checks that it is neither empty nor too large. */

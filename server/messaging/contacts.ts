@@ -17,10 +17,6 @@ function parsePhone(typedPhone: string): PhoneNumber | undefined {
   return phone?.isValid() ? phone : undefined;
 }
 
-export function isEmailContact(contact: string): boolean {
-  return contact.includes('@');
-}
-
 /** Returns any valid phone number, landlines included, in E.164 format. */
 export function normalizePhone(typedPhone: string): string {
   const phone = parsePhone(typedPhone);

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createTransport } from 'nodemailer';
+import { isEmailContact } from '@/domain/records/user';
 import { ApiError } from '@/server/http/apiError';
 import { isLoopbackUrl, type Settings } from '@/server/settings';
-import { isEmailContact } from './contacts';
 import type { Message } from './messages';
 
 const KANNEL_ACCEPTED_STATUS = 202;

@@ -3,6 +3,7 @@ import { reloadAppAsync } from 'expo';
 import { getLocales } from 'expo-localization';
 import { I18nManager } from 'react-native';
 import type { Language } from '@/domain/records/fields';
+import { getTextDirection } from '@/locales/textDirection';
 import type { DeviceLocale } from './types';
 
 /** Holds the language of a reload whose layout direction has not yet taken effect. */
@@ -17,7 +18,7 @@ function getPreferredLanguage(): Language {
 }
 
 async function applyLayoutDirection(language: Language): Promise<void> {
-  const isRtl = language === 'he';
+  const isRtl = getTextDirection(language) === 'rtl';
   // Without allowRTL(false), English would be mirrored on a phone that is set to Hebrew.
   I18nManager.allowRTL(isRtl);
   I18nManager.forceRTL(isRtl);

@@ -1,12 +1,13 @@
 import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
-import { captureError, type ErrorState } from '../errorState';
+import type { Page } from '@/domain/api/pagination';
+import { captureError, type SerializedAppError } from '../errorState';
 import type { AppDispatch, StoreContext } from '../types';
 import { sendAuthorizedRequest } from './sendAuthorizedRequest';
 
 /** Holds what is fetched and never persisted. Each feature injects its own endpoints. */
 export const baseApi = createApi({
-  baseQuery: fakeBaseQuery<ErrorState>(),
+  baseQuery: fakeBaseQuery<SerializedAppError>(),
   tagTypes: ['Help', 'StaffHelp', 'StaffAds'],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
@@ -17,7 +18,7 @@ export const baseApi = createApi({
 type QueryFn<Target extends Endpoint> = (
   input: EndpointInput<Target>,
   api: BaseQueryApi,
-) => Promise<{ data: EndpointResponse<Target> } | { error: ErrorState }>;
+) => Promise<{ data: EndpointResponse<Target> } | { error: SerializedAppError }>;
 
 /** A `queryFn` that calls `endpoint` as the signed-in user, with the types of its contract. */
 export function createQueryFn<Target extends Endpoint>(endpoint: Target): QueryFn<Target> {
@@ -31,3 +32,9 @@ export function createQueryFn<Target extends Endpoint>(endpoint: Target): QueryF
     }
   };
 }
+
+/** The options of an infinite query whose endpoint returns a `Page`. */
+export const CURSOR_PAGINATION = {
+  initialPageParam: null,
+  getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
+};

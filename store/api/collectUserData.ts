@@ -10,7 +10,7 @@ import { syncNow } from '../sync/syncThunks';
 import type { AppThunk } from '../types';
 import { sendAuthorizedRequest } from './sendAuthorizedRequest';
 
-interface UserData {
+interface AccountExport {
   account: User | null;
   position: Coordinates | null;
   jobs: readonly JobLog[];
@@ -18,7 +18,7 @@ interface UserData {
   helpRequests: HelpRequest[] | null;
 }
 
-export function collectUserData(): AppThunk<Promise<UserData>> {
+export function collectUserData(): AppThunk<Promise<AccountExport>> {
   return async (dispatch, getState) => {
     const [helpRequests] = await Promise.all([
       dispatch(sendAuthorizedRequest(helpEndpoints.list, {})).catch(() => null),

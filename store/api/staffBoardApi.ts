@@ -3,14 +3,14 @@ import type { EndpointInput } from '@/domain/api/endpoint';
 import type { Page } from '@/domain/api/pagination';
 import { questionEndpoints, staffQuestionEndpoints } from '@/domain/api/questions';
 import type { JobAd } from '@/domain/records/jobAd';
-import { baseApi, createQueryFn } from './baseApi';
+import { baseApi, createQueryFn, CURSOR_PAGINATION } from './baseApi';
 
 type AdSearchFilters = Omit<EndpointInput<typeof staffAdEndpoints.search>['query'], 'cursor'>;
 
 const staffBoardApi = baseApi.enhanceEndpoints({ addTagTypes: ['Questions'] }).injectEndpoints({
   endpoints: (build) => ({
     searchAds: build.infiniteQuery<Page<JobAd>, AdSearchFilters, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: ({ queryArg, pageParam }, api) =>
         createQueryFn(staffAdEndpoints.search)(
           { query: { ...queryArg, cursor: pageParam ?? undefined } },

@@ -1,6 +1,6 @@
 import type { EndpointInput, EndpointResponse } from '@/domain/api/endpoint';
 import { staffHelpEndpoints } from '@/domain/api/help';
-import { baseApi, createQueryFn } from './baseApi';
+import { baseApi, createQueryFn, CURSOR_PAGINATION } from './baseApi';
 
 type InboxEndpoint = typeof staffHelpEndpoints.list;
 export type InboxFilters = Omit<EndpointInput<InboxEndpoint>['query'], 'cursor'>;
@@ -8,7 +8,7 @@ export type InboxFilters = Omit<EndpointInput<InboxEndpoint>['query'], 'cursor'>
 const staffHelpApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listInbox: build.infiniteQuery<EndpointResponse<InboxEndpoint>, InboxFilters, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: ({ queryArg, pageParam }, api) =>
         createQueryFn(staffHelpEndpoints.list)(
           { query: { ...queryArg, cursor: pageParam ?? undefined } },

@@ -3,7 +3,7 @@ import type { Article } from '@/domain/records/article';
 import type { JobAd } from '@/domain/records/jobAd';
 import type { Question } from '@/domain/records/question';
 import type { StoredRateTable } from '@/domain/records/rateTable';
-import type { ErrorState } from '../errorState';
+import type { SerializedAppError } from '../errorState';
 import { sessionEnded, sessionStarted } from '../session/sessionActions';
 import type { RootState } from '../types';
 
@@ -18,7 +18,7 @@ export type CacheName = keyof CacheItems;
 export interface CacheStatus {
   isLoading: boolean;
   /** Why the last refresh failed. */
-  error: ErrorState | null;
+  error: SerializedAppError | null;
   /** Null until a refresh succeeds in this session. */
   fetchedAt: number | null;
 }

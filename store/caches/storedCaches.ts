@@ -1,5 +1,5 @@
 import { adEndpoints } from '@/domain/api/ads';
-import { libraryEndpoints } from '@/domain/api/library';
+import { libraryEndpoints, MAX_LIBRARY_BYTES } from '@/domain/api/library';
 import { questionEndpoints } from '@/domain/api/questions';
 import { rateEndpoints } from '@/domain/api/rates';
 import type { JobAd } from '@/domain/records/jobAd';
@@ -13,7 +13,7 @@ import { cacheItemsReplaced, type CacheName } from './cachesSlice';
 /** With two users' records of 2 MB each, these stay under Android's 6 MB for AsyncStorage. */
 const MAX_STORED_BYTES: Record<CacheName, number> = {
   rateTables: 200_000,
-  articles: 1_000_000,
+  articles: MAX_LIBRARY_BYTES,
   questions: 50_000,
   ads: 300_000,
 };

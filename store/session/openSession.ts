@@ -8,10 +8,10 @@ import { createSyncSchedule } from '../sync/syncSchedule';
 import type { AppThunk, StoreContext } from '../types';
 import { sessionStarted } from './sessionActions';
 
-type UserData = Parameters<typeof sessionStarted>[0];
+type SessionPayload = Parameters<typeof sessionStarted>[0];
 
 /** Rejects when a value is unreadable. No session opens then, so nothing can overwrite it. */
-export async function readUserData(context: StoreContext, user: User): Promise<UserData> {
+export async function readUserData(context: StoreContext, user: User): Promise<SessionPayload> {
   const keys = getUserKeys(user.id);
   const [records, settings, ads] = await Promise.all([
     context.persistence.readValue(keys.records, storedRecordsSchema),
@@ -27,7 +27,7 @@ export async function readUserData(context: StoreContext, user: User): Promise<U
 }
 
 /** The caller holds the storage mutex. */
-export function openSession(credentials: Credentials, userData: UserData): AppThunk<void> {
+export function openSession(credentials: Credentials, userData: SessionPayload): AppThunk<void> {
   return (dispatch, _getState, context) => {
     context.session = {
       ...credentials,

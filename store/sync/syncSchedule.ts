@@ -1,5 +1,5 @@
+import { Mutex } from 'async-mutex';
 import type { Clock } from '@/services/device/types';
-import { createMutex } from '../mutex';
 
 const FIRST_RETRY_DELAY_MS = 30_000;
 const MAX_RETRY_DELAY_MS = 60 * 60 * 1000;
@@ -15,7 +15,7 @@ export interface SyncSchedule {
 }
 
 export function createSyncSchedule(clock: Clock): SyncSchedule {
-  const runMutex = createMutex();
+  const runMutex = new Mutex();
   let queuedRun: Promise<void> | null = null;
   let retryDelayMs = 0;
   let refusedAt = 0;

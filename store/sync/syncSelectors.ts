@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RefusalReason } from '@/domain/api/sync';
 import { getParentId, RECORD_KINDS, type SyncedRecord } from '@/domain/records/recordKinds';
-import type { ErrorState } from '../errorState';
+import type { SerializedAppError } from '../errorState';
 import { selectHasDownloadedRecords, selectStoredRecords } from '../records/recordsSlice';
 import { getRows, type StoredRecords, type TaggedRecord } from '../records/storedRecords';
 import type { RootState } from '../types';
@@ -16,7 +16,7 @@ export function selectIsOnline(state: RootState): boolean {
   return state.sync.isOnline;
 }
 
-export function selectSyncError(state: RootState): ErrorState | null {
+export function selectSyncError(state: RootState): SerializedAppError | null {
   return state.sync.error;
 }
 

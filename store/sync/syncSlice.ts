@@ -1,12 +1,12 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { ErrorState } from '../errorState';
+import type { SerializedAppError } from '../errorState';
 import { sessionEnded, sessionStarted } from '../session/sessionActions';
 
 interface SyncState {
   isOnline: boolean;
   isSyncing: boolean;
   /** Why the last run failed. */
-  error: ErrorState | null;
+  error: SerializedAppError | null;
   lastSyncedAt: number | null;
 }
 
@@ -32,7 +32,7 @@ const syncSlice = createSlice({
       state.error = null;
       state.lastSyncedAt = action.payload.finishedAt;
     },
-    syncFailed(state, action: PayloadAction<ErrorState>) {
+    syncFailed(state, action: PayloadAction<SerializedAppError>) {
       state.isSyncing = false;
       state.error = action.payload;
     },

@@ -1,7 +1,7 @@
-import { STARTER_RATE_TABLES } from '@/dev/payCases/runPayCase';
 import { listAdRights } from '@/domain/board/adRights';
 import { listUnderpaidAges } from '@/domain/board/underpaidAges';
-import { findRateTable } from '@/domain/rates';
+import { findRateTable } from '@/domain/rateTables/lookup';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 import { createAd } from './createAd';
 
 const TABLE = findRateTable(STARTER_RATE_TABLES, '2026-12-01');

@@ -54,7 +54,19 @@ test('taps: the monthly check takes 2 and the amount', async ({ page, backend, o
 
   await expect(page.getByText('You may be ₪10.00 short')).toBeVisible();
   expect(tapCount).toBe(2);
+});
+
+test('the monthly check card disappears once the month is answered', async ({
+  page,
+  backend,
+  openApp,
+}) => {
+  await openApp((await createWorkingTeen(backend)).teen);
+  const monthCheckCard = page.getByRole('button', { name: 'pay arrive?' });
+  await monthCheckCard.click();
+  await page.getByRole('checkbox', { name: 'Paid in full' }).click();
   await pressButton(page, 'Back');
+
   await expect(page.getByRole('heading', { name: 'This week' })).toBeVisible();
   await expect(monthCheckCard).toBeHidden();
 });
@@ -84,27 +96,31 @@ test('the week strip logs an earlier day at the chosen job', async ({ page, back
   await expect(page.getByRole('button', { name: /^Mon, .*: 6 h$/ })).toBeVisible();
 });
 
-test('a rights alert on Home leads to its shifts, its article and Help', async ({
-  page,
-  backend,
-  openApp,
-}) => {
-  const { teen, job } = await createWorkingTeen(backend);
-  const lateShifts = [1, 2].map((offset) => ({
-    date: addDays(PAST_MONDAY, offset),
-    start: '19:00',
-    end: '23:30',
-  }));
-  await addShifts(teen, job, lateShifts);
-  await openApp(teen);
+test.describe('a rights alert on Home', () => {
+  test.beforeEach(async ({ page, backend, openApp }) => {
+    const { teen, job } = await createWorkingTeen(backend);
+    const lateShifts = [1, 2].map((offset) => ({
+      date: addDays(PAST_MONDAY, offset),
+      start: '19:00',
+      end: '23:30',
+    }));
+    await addShifts(teen, job, lateShifts);
+    await openApp(teen);
 
-  await pressButton(page, /^Night work · 2 shifts At 17, an employer may not/);
-  await expect(page.getByRole('button', { name: '19:00–23:30 1:30 h at night' })).toHaveCount(2);
+    await pressButton(page, /^Night work · 2 shifts At 17, an employer may not/);
+  });
 
-  await pressButton(page, 'Read about this');
-  await expect(page.getByRole('heading', { name: /night|late/i }).first()).toBeVisible();
+  test('lists its shifts', async ({ page }) => {
+    await expect(page.getByRole('button', { name: '19:00–23:30 1:30 h at night' })).toHaveCount(2);
+  });
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Get help');
-  await expect(page.getByRole('combobox').first()).toHaveValue('hours');
+  test('links to its article', async ({ page }) => {
+    await pressButton(page, 'Read about this');
+    await expect(page.getByRole('heading', { name: /night|late/i }).first()).toBeVisible();
+  });
+
+  test('links to Help with its topic', async ({ page }) => {
+    await pressButton(page, 'Get help');
+    await expect(page.getByRole('combobox').first()).toHaveValue('hours');
+  });
 });

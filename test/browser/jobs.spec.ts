@@ -23,11 +23,13 @@ test.describe('adding a job', () => {
     await page.getByRole('combobox', { name: 'Job type' }).selectOption('Food and cafés');
   });
 
-  test('refuses an ambiguous wage, then reads "32,5" as 32.50', async ({ page }) => {
+  test('refuses an ambiguous wage', async ({ page }) => {
     await getWageField(page).fill('32.500');
     await pressButton(page, 'Save');
     await expect(page.getByRole('alert')).toContainText('could be read in two ways');
+  });
 
+  test('reads a wage of "32,5" as 32.50', async ({ page }) => {
     await getWageField(page).fill('32,5');
     await pressButton(page, 'Save');
     await expectMonthStat(page, 'Shifts', '0');
@@ -72,13 +74,20 @@ test.describe('editing a job with two 4-hour Monday shifts at 40', () => {
     await openJobMenuItem(page, 'Edit job');
   });
 
-  test('a dated raise reprices only later shifts, until it is removed', async ({ page }) => {
+  async function saveDatedRaise(page) {
     await getWageField(page).fill('50');
     await page.getByRole('radio', { name: 'It changed from a date' }).click();
     await pickDateTime(page, 'New pay starts on', secondMonday);
     await pressButton(page, 'Save');
-    await expectMonthStat(page, 'Gross, estimate', '₪360.00');
+  }
 
+  test('a dated raise reprices only later shifts', async ({ page }) => {
+    await saveDatedRaise(page);
+    await expectMonthStat(page, 'Gross, estimate', '₪360.00');
+  });
+
+  test('removing a raise restores the earlier wage', async ({ page }) => {
+    await saveDatedRaise(page);
     await openJobMenuItem(page, 'Edit job');
     await pressButton(page, /^Remove the change from/);
     await expect(getWageField(page)).toHaveValue('40');
@@ -86,11 +95,14 @@ test.describe('editing a job with two 4-hour Monday shifts at 40', () => {
     await expectMonthStat(page, 'Gross, estimate', '₪320.00');
   });
 
-  test('a new wage needs an answer, and a correction reprices every shift', async ({ page }) => {
+  test('a new wage must be declared a change or a correction', async ({ page }) => {
     await getWageField(page).fill('50');
     await pressButton(page, 'Save');
     await expect(page.getByRole('alert')).toHaveText('Choose one.');
+  });
 
+  test('a correction reprices every shift', async ({ page }) => {
+    await getWageField(page).fill('50');
     await page.getByRole('radio', { name: "It's a correction" }).click();
     await pressButton(page, 'Save');
     await expectMonthStat(page, 'Gross, estimate', '₪400.00');

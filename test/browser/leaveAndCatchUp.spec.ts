@@ -64,9 +64,7 @@ test.describe('catch-up', () => {
     await pickDateTime(page, 'Until', addDays(PAST_MONDAY, 16));
   });
 
-  test('adds reconstructed shifts except on logged and unticked days, with Undo', async ({
-    page,
-  }) => {
+  test('adds reconstructed shifts except on logged and unticked days', async ({ page }) => {
     await expect(page.getByText('Skipped: 1 day')).toBeVisible();
     await page
       .getByRole('checkbox', { name: formatDate(addDays(PAST_MONDAY, 7)), exact: true })
@@ -74,6 +72,11 @@ test.describe('catch-up', () => {
     await pressButton(page, 'Add 4 shifts');
     await expectMonthStat(page, 'Hours', '17:30');
     await expect(page.getByRole('button', { name: 'Reconstructed' })).toHaveCount(4);
+  });
+
+  test('Undo removes the added shifts', async ({ page }) => {
+    await pressButton(page, 'Add 5 shifts');
+    await expectMonthStat(page, 'Shifts', '6');
 
     await pressButton(page, 'Undo');
     await expectMonthStat(page, 'Shifts', '1');

@@ -1,8 +1,8 @@
-import { STARTER_RATE_TABLES } from '@/dev/payCases/runPayCase';
 import { createTeen } from '@/dev/samples/accounts';
 import { addMonthCheck, addShifts, addWorkplace } from '@/dev/samples/records';
 import { addDays, getMonth } from '@/domain/calendar';
-import { findMinimumWage } from '@/domain/rates';
+import { findMinimumWage } from '@/domain/rateTables/lookup';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { openHours, openJobMenuItem, PAST_MONDAY } from './support/hoursActions';

@@ -1,4 +1,4 @@
-import { STARTER_RATE_TABLES } from '@/dev/payCases/runPayCase';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 
 /** `shifts` are `[date, start, end, breakMin?]`. */
 export function createLog(shifts, workplace = {}) {

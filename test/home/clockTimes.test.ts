@@ -1,4 +1,4 @@
-import { endBreak, isClockForgotten, toClockedTimes } from '@/components/home/clockTimes';
+import { endBreak, isClockForgotten, toClockedTimes } from '@/store/records/clockTimes';
 
 /** Parses `localTime` in the time zone of the test run. */
 function toTimestamp(localTime) {

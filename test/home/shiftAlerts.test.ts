@@ -1,5 +1,5 @@
-import { STARTER_RATE_TABLES } from '@/dev/payCases/runPayCase';
 import { listDraftAlerts, listShiftAlerts } from '@/domain/alerts/shiftAlerts';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 import { createAlertInput, createLog } from './alertTestUtils';
 
 // This week spans the end of November.

@@ -36,7 +36,7 @@ test('a tie goes to the later week', () => {
   expect(findUsualShift(shifts, MONDAY)).toEqual(MORNING);
 });
 
-test('a schedule from months ago does not outvote the recent one', () => {
+test('a schedule from months ago does not outnumber the recent one', () => {
   const shifts = createShifts({
     '2026-08-03': MORNING,
     '2026-08-10': MORNING,

@@ -1,10 +1,10 @@
-import { STARTER_RATE_TABLES } from '@/dev/payCases/runPayCase';
 import {
   findInvalidPlaceholder,
   getPlaceholderAmount,
   replacePlaceholders,
 } from '@/domain/library/placeholders';
-import { findRateTable } from '@/domain/rates';
+import { findRateTable } from '@/domain/rateTables/lookup';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 
 function fillPlaceholders(html, date) {
   const table = findRateTable(STARTER_RATE_TABLES, date);

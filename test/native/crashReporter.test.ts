@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 
-const PLANTED_VALUES = ['dana@example.org', '+972522345678', '32.81841', 'Corner Café', '17:00'];
-const PLANTED_TEXT = PLANTED_VALUES.join(' ');
+const SENTINEL_VALUES = ['dana@example.org', '+972522345678', '32.81841', 'Corner Café', '17:00'];
+const SENTINEL_TEXT = SENTINEL_VALUES.join(' ');
 const STACK_FRAME = '    at saveShift (address at index.android.bundle:1:2345)';
 
 /** The real Crashlytics JavaScript runs on top of this native module. */
@@ -53,20 +53,20 @@ async function getReportedText() {
 }
 
 const THROWN_VALUES = {
-  'a message': createHermesError(PLANTED_TEXT),
+  'a message': createHermesError(SENTINEL_TEXT),
   'a message line shaped like a frame': createHermesError(
     'Bad note\n    at cafe (dana@example.org:17:00)',
   ),
-  'a message that was later replaced': createHermesError(`Bad note\n${PLANTED_TEXT}`, {
+  'a message that was later replaced': createHermesError(`Bad note\n${SENTINEL_TEXT}`, {
     message: 'Failed',
   }),
   'a name, a cause and a property': createHermesError('Failed', {
-    name: PLANTED_TEXT,
-    cause: new Error(PLANTED_TEXT),
-    body: PLANTED_TEXT,
+    name: SENTINEL_TEXT,
+    cause: new Error(SENTINEL_TEXT),
+    body: SENTINEL_TEXT,
   }),
-  'a thrown string': PLANTED_TEXT,
-  'a thrown object': { message: PLANTED_TEXT, stack: PLANTED_TEXT },
+  'a thrown string': SENTINEL_TEXT,
+  'a thrown object': { message: SENTINEL_TEXT, stack: SENTINEL_TEXT },
 };
 
 const REPORT_PATHS = {
@@ -84,13 +84,13 @@ describe.each(Object.entries(REPORT_PATHS))('%s', (_path, report) => {
       await report(error, installFreshReporter());
       const reportedText = await getReportedText();
       expect(reportedText).toContain('Error');
-      expect(PLANTED_VALUES.filter((value) => reportedText.includes(value))).toEqual([]);
+      expect(SENTINEL_VALUES.filter((value) => reportedText.includes(value))).toEqual([]);
     },
   );
 });
 
 test("a report has the error's type and frames", async () => {
-  installFreshReporter().reportError(createHermesError(PLANTED_TEXT));
+  installFreshReporter().reportError(createHermesError(SENTINEL_TEXT));
   await getReportedText();
   expect(mockNativeCrashlytics.recordErrorPromise.mock.calls).toMatchObject([
     [{ message: 'TypeError', frames: [{ fn: 'saveShift', line: 1, col: 2345 }] }],

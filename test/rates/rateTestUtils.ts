@@ -1,6 +1,6 @@
 import { set } from 'react-hook-form';
-import { STARTER_RATE_TABLES } from '@/dev/payCases/runPayCase';
-import { findRateTable } from '@/domain/rates';
+import { findRateTable } from '@/domain/rateTables/lookup';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 
 export const TABLE_2026 = findRateTable(STARTER_RATE_TABLES, '2026-04-01');
 

@@ -1,11 +1,10 @@
+import { createUniqueEmail, getBirthDateForAge } from '@/dev/samples/accounts';
 import { authEndpoints } from '@/domain/api/auth';
 import { helpEndpoints, staffHelpEndpoints } from '@/domain/api/help';
 import { meEndpoints } from '@/domain/api/me';
 import { syncEndpoint } from '@/domain/api/sync';
-import { addMonths } from '@/domain/calendar';
-import { getTodayInIsrael } from '@/server/time';
 import { buildChild, CHILD_KINDS, createWorkplace, writeRecords } from './support/builders';
-import { createEmail, setUpTestServer, type TestUser } from './support/testServer';
+import { setUpTestServer, type TestUser } from './support/testServer';
 
 const server = setUpTestServer();
 let teen: TestUser;
@@ -13,10 +12,6 @@ let teen: TestUser;
 beforeEach(async () => {
   teen = await server.signIn();
 });
-
-function getBirthDate(age: number) {
-  return addMonths(getTodayInIsrael(), -12 * age - 1);
-}
 
 async function startContactChange(caller: TestUser, contact: string) {
   const challenge = await caller.sendRequest(meEndpoints.startContactChange, { body: { contact } });
@@ -42,22 +37,22 @@ describe('profile', () => {
   });
 
   test('an update ignores the role, contact and position', async () => {
-    const body = { role: 'staff', contact: createEmail(), lat: 32.08765, lng: 34.78765 };
+    const body = { role: 'staff', contact: createUniqueEmail(), lat: 32.08765, lng: 34.78765 };
     expect(await teen.sendRequest(meEndpoints.update, { body })).toEqual(teen.user);
   });
 
   test.each([13, 18])('age %d is accepted', async (age) => {
-    const body = { birthDate: getBirthDate(age) };
+    const body = { birthDate: getBirthDateForAge(age) };
     expect(await teen.sendRequest(meEndpoints.update, { body })).toMatchObject(body);
   });
 
   test.each([12, 19])('age %d is refused', async (age) => {
-    const body = { birthDate: getBirthDate(age) };
+    const body = { birthDate: getBirthDateForAge(age) };
     expect(await teen.getFailure(meEndpoints.update, { body })).toBe('400 age_out_of_range');
   });
 
   test('a user who has turned 19 can still save the profile', async () => {
-    const body = { birthDate: getBirthDate(19), city: 'Eilat' };
+    const body = { birthDate: getBirthDateForAge(19), city: 'Eilat' };
     await server.runQuery('update users set birth_date = $1 where id = $2', [
       body.birthDate,
       teen.user.id,
@@ -69,12 +64,12 @@ describe('profile', () => {
 describe('contact change', () => {
   test('staff cannot change the contact by which their role is revoked', async () => {
     const staff = await server.signInAsStaff();
-    const input = { body: { contact: createEmail() } };
+    const input = { body: { contact: createUniqueEmail() } };
     expect(await staff.getFailure(meEndpoints.startContactChange, input)).toBe('403 forbidden');
   });
 
   test('the new contact reaches the account, and the old one does not', async () => {
-    const contact = createEmail();
+    const contact = createUniqueEmail();
     await teen.sendRequest(meEndpoints.verifyContactChange, {
       body: await startContactChange(teen, contact),
     });
@@ -92,7 +87,7 @@ describe('contact change', () => {
 
   test('its code works neither for a sign-in nor for another account', async () => {
     const otherTeen = await server.signIn();
-    const body = await startContactChange(teen, createEmail());
+    const body = await startContactChange(teen, createUniqueEmail());
     expect(await server.anonymous.getFailure(authEndpoints.verify, { body })).toBe(
       '400 code_expired',
     );
@@ -105,25 +100,25 @@ describe('contact change', () => {
 describe('deletion', () => {
   test("no table holds the user's data afterwards", async () => {
     const staff = await server.signInAsStaff();
-    await teen.sendRequest(meEndpoints.update, { body: { name: 'planted-name' } });
-    const workplace = await createWorkplace(teen, { employer: 'planted-employer' });
+    await teen.sendRequest(meEndpoints.update, { body: { name: 'sentinel-name' } });
+    const workplace = await createWorkplace(teen, { employer: 'sentinel-employer' });
     for (const kind of CHILD_KINDS) {
       await writeRecords(teen, kind, [buildChild(kind, workplace.id)]);
     }
     const { id } = await teen.sendRequest(helpEndpoints.create, {
-      body: { topic: 'pay', body: 'planted-request' },
+      body: { topic: 'pay', body: 'sentinel-request' },
     });
     await staff.sendRequest(staffHelpEndpoints.reply, {
       params: { id },
-      body: { text: 'planted-reply' },
+      body: { text: 'sentinel-reply' },
     });
-    await startContactChange(teen, 'planted-contact@example.org');
+    await startContactChange(teen, 'sentinel-contact@example.org');
     await server.requestCode(teen.user.contact);
     const values = [
       teen.user.id,
       teen.user.contact,
       workplace.id,
-      ...['name', 'employer', 'request', 'reply', 'contact'].map((name) => `planted-${name}`),
+      ...['name', 'employer', 'request', 'reply', 'contact'].map((name) => `sentinel-${name}`),
     ];
     const listStoredValues = async () => {
       const dump = await server.dumpRows();

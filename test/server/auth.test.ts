@@ -1,8 +1,9 @@
+import { createUniqueEmail } from '@/dev/samples/accounts';
 import { authEndpoints } from '@/domain/api/auth';
 import { meEndpoints } from '@/domain/api/me';
 import { LANGUAGES } from '@/domain/records/fields';
 import { setUserRole } from '@/server/staff/setUserRole';
-import { createEmail, setUpTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
 const server = setUpTestServer();
 const { start, verify, signOut } = authEndpoints;
@@ -111,7 +112,7 @@ describe('codes', () => {
 
 describe('sessions', () => {
   test('sign-out revokes only its own token', async () => {
-    const contact = createEmail();
+    const contact = createUniqueEmail();
     const firstPhone = await server.signIn(contact);
     const secondPhone = await server.signIn(contact);
     await firstPhone.sendRequest(signOut);

@@ -1,13 +1,14 @@
+import { createUniqueEmail } from '@/dev/samples/accounts';
 import { authEndpoints } from '@/domain/api/auth';
 import { type ApiCaller, createApiCaller } from './support/apiCaller';
-import { createEmail, setUpTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
 const server = setUpTestServer();
 
 beforeEach(() => server.runQuery('delete from rate_limits'));
 
 /** Returns "sent" or the error code. */
-async function requestCode(caller: ApiCaller, contact = createEmail(), headers = {}) {
+async function requestCode(caller: ApiCaller, contact = createUniqueEmail(), headers = {}) {
   const response = await caller.fetchResponse(authEndpoints.start, { body: { contact }, headers });
   return (await response.json()).code ?? 'sent';
 }
@@ -21,14 +22,14 @@ function expireHourlyCounters() {
 }
 
 test('the sixth code in an hour is refused, also by another instance', async () => {
-  const contact = createEmail();
+  const contact = createUniqueEmail();
   const otherInstance = createApiCaller(await server.startInstance());
   await requestCodes(contact, 5);
   expect(await requestCode(otherInstance, contact.toUpperCase())).toBe('rate_limited');
 });
 
 test('the eleventh code in a day is refused', async () => {
-  const contact = createEmail();
+  const contact = createUniqueEmail();
   for (let hour = 0; hour < 2; hour++) {
     await requestCodes(contact, 5);
     await expireHourlyCounters();
@@ -37,7 +38,7 @@ test('the eleventh code in a day is refused', async () => {
 });
 
 test("a sign-in clears its contact's count", async () => {
-  const contact = createEmail();
+  const contact = createUniqueEmail();
   await requestCodes(contact, 4);
   await server.signIn(contact);
   expect(await requestCode(server.anonymous, contact)).toBe('sent');
@@ -64,8 +65,10 @@ test.each([
   const caller = createApiCaller(
     await server.startInstance({ CODES_PER_IP_PER_HOUR: '1', TRUSTED_PROXIES }),
   );
-  expect(await requestCode(caller, createEmail(), { 'x-forwarded-for': '192.0.2.1' })).toBe('sent');
-  expect(await requestCode(caller, createEmail(), { 'x-forwarded-for': '192.0.2.2' })).toBe(
+  expect(await requestCode(caller, createUniqueEmail(), { 'x-forwarded-for': '192.0.2.1' })).toBe(
+    'sent',
+  );
+  expect(await requestCode(caller, createUniqueEmail(), { 'x-forwarded-for': '192.0.2.2' })).toBe(
     expected,
   );
 });

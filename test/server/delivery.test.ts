@@ -1,10 +1,11 @@
 import { createServer as createHttpServer } from 'node:http';
 import { createServer as createTcpServer, type Server } from 'node:net';
 import { listenOnLoopback } from '@/dev/loopback';
+import { createUniqueEmail } from '@/dev/samples/accounts';
 import { authEndpoints } from '@/domain/api/auth';
 import { helpEndpoints, staffHelpEndpoints } from '@/domain/api/help';
 import { createApiCaller } from './support/apiCaller';
-import { createEmail, setUpTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
 const PHONE = '0522345678';
 const server = setUpTestServer();
@@ -32,8 +33,8 @@ function getStartFailure(url: string, contact: string) {
 }
 
 test.each([
-  ['a refusing mail server', createEmail(), createRefusingMailServer],
-  ['a silent mail server', createEmail(), () => createTcpServer((socket) => socket.resume())],
+  ['a refusing mail server', createUniqueEmail(), createRefusingMailServer],
+  ['a silent mail server', createUniqueEmail(), () => createTcpServer((socket) => socket.resume())],
   [
     'a refusing SMS gateway',
     PHONE,
@@ -46,7 +47,7 @@ test.each([
 });
 
 test('with requireTLS, nothing is sent to a mail server that lacks STARTTLS', async () => {
-  const contact = createEmail();
+  const contact = createUniqueEmail();
   const url = await server.startInstance({ SMTP_URL: `${server.mail.url}?requireTLS=true` });
   expect(await getStartFailure(url, contact)).toBe('502 delivery_failed');
   expect(server.mail.messages.map((message) => message.recipient)).not.toContain(contact);
@@ -58,7 +59,7 @@ test('with no SMS gateway, a phone number gives sms_unavailable', async () => {
 });
 
 test("failed deliveries do not use up the contact's codes", async () => {
-  const contact = createEmail();
+  const contact = createUniqueEmail();
   const url = await startInstanceWith(createRefusingMailServer());
   for (let attempt = 1; attempt <= 6; attempt++) {
     await getStartFailure(url, contact);

@@ -59,9 +59,9 @@ describe('a running process', () => {
   });
 
   test('puts no personal value in a log line or an error reply', async () => {
-    const teen = await server.signIn('planted@example.org');
+    const teen = await server.signIn('sentinel@example.org');
     const workplace = await createWorkplace(teen);
-    const shift = buildShift(workplace.id, { note: 'planted' });
+    const shift = buildShift(workplace.id, { note: 'sentinel' });
     const caller = createApiCaller(serverProcess.url, teen.token);
     smsGateway.once('request', (request, response) => response.writeHead(403).end(request.url));
     // PostgreSQL and Drizzle both quote the values of a failed query.
@@ -72,13 +72,13 @@ describe('a running process', () => {
     const responses = await Promise.all([
       caller.fetchResponse(adEndpoints.list, { query: { lat: 32.08765, lng: 34.78765 } }),
       caller.fetchResponse(writeEndpoints.shifts, { body: { items: [shift] } }),
-      caller.fetchResponse(meEndpoints.update, { body: { name: 'planted\n    at planted' } }),
-      caller.fetchResponse(meEndpoints.update, { body: { language: 'planted' } }),
-      caller.fetchResponse(meEndpoints.update, { body: '{"name": planted}' }),
-      caller.fetchResponse(authEndpoints.start, { body: { contact: 'planted@' } }),
+      caller.fetchResponse(meEndpoints.update, { body: { name: 'sentinel\n    at sentinel' } }),
+      caller.fetchResponse(meEndpoints.update, { body: { language: 'sentinel' } }),
+      caller.fetchResponse(meEndpoints.update, { body: '{"name": sentinel}' }),
+      caller.fetchResponse(authEndpoints.start, { body: { contact: 'sentinel@' } }),
       caller.fetchResponse(authEndpoints.start, { body: { contact: '0522345678' } }),
-      caller.fetchResponse({ method: 'GET', url: '/planted' }),
-      caller.fetchResponse({ method: 'GET', url: '/staff/ads/planted%E0' }),
+      caller.fetchResponse({ method: 'GET', url: '/sentinel' }),
+      caller.fetchResponse({ method: 'GET', url: '/staff/ads/sentinel%E0' }),
     ]);
     const replies = await Promise.all(responses.map((response) => response.text()));
     const { output } = await serverProcess.stop();
@@ -89,7 +89,7 @@ describe('a running process', () => {
     expect(output).toMatch(
       /"route":"\/shifts","status":500,"durationMs":\d+,"errorCode":"internal"/,
     );
-    for (const value of ['planted', '522345678', '32.08765', teen.token, teen.user.id]) {
+    for (const value of ['sentinel', '522345678', '32.08765', teen.token, teen.user.id]) {
       expect(output + replies.join()).not.toContain(value);
     }
   });

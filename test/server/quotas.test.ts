@@ -44,7 +44,7 @@ describe('at the live record limit', () => {
     ]);
   });
 
-  test('a delete makes room for exactly one of several parallel writes', async () => {
+  test('a delete frees quota for exactly one of several parallel writes', async () => {
     await writeRecords(teen, 'workplaces', [buildEdit(workplaces[0], { deleted: true })]);
     const refusals = await Promise.all(
       Array.from({ length: 5 }, () => getRefusals('workplaces', buildWorkplace())),
@@ -86,7 +86,7 @@ describe('at the byte limit', () => {
     expect(await writeRecords(teen, 'shifts', [tombstone])).toEqual([{ id, row: tombstone }]);
   });
 
-  test('deleting a shift makes room for a smaller one', async () => {
+  test('deleting a shift frees quota for a smaller one', async () => {
     const shift = buildShift(workplace.id);
     const deletion = buildEdit(
       stored.shifts.find((record) => !record.deleted),

@@ -1,5 +1,5 @@
 import { rateEndpoints, staffRateEndpoints } from '@/domain/api/rates';
-import { findMinimumWage } from '@/domain/rates';
+import { findMinimumWage } from '@/domain/rateTables/lookup';
 import starterRateTables from '@/server/starter/rate-tables.json';
 import { setUpTestServer, type TestUser } from './support/testServer';
 
@@ -33,11 +33,17 @@ test('a second table with the same validFrom is refused', async () => {
   );
 });
 
-test('an edit is stored, and a stale version is then refused', async () => {
+test('an edit is stored with the next version', async () => {
   const table = await createTable({ validFrom: '2098-04-01' });
   const input = { params: { id: table.id }, body: { ...table, confirmedOn: '2026-04-02' } };
   await staff.sendRequest(staffRateEndpoints.update, input);
   expect(await staff.sendRequest(rateEndpoints.list)).toContainEqual({ ...input.body, version: 2 });
+});
+
+test('an edit of a stale version is refused', async () => {
+  const table = await createTable({ validFrom: '2098-05-01' });
+  const input = { params: { id: table.id }, body: table };
+  await staff.sendRequest(staffRateEndpoints.update, input);
   expect(await staff.getFailure(staffRateEndpoints.update, input)).toBe('409 version_conflict');
 });
 

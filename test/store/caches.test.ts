@@ -85,7 +85,7 @@ describe('shared content', () => {
     expect(phone.select(selectRateTables)).toContainEqual(newTable);
   });
 
-  test('a sync with no news writes nothing to storage', async () => {
+  test('a sync with no changes writes nothing to storage', async () => {
     const { phone } = await createSignedInPhone();
     phone.storage.beforeOperation = jest.fn();
     await phone.sync();

@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { getBirthDateForAge } from '@/dev/samples/accounts';
-import { users } from '@/server/me/tables';
 import { deleteRecord, saveRecord } from '@/store/records/recordThunks';
 import { updateProfile } from '@/store/session/profile';
 import { selectUser } from '@/store/session/sessionSlice';

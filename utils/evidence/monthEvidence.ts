@@ -1,4 +1,5 @@
-import { getMonth } from '@/domain/calendar';
+import { getMonth, getMonthEnd, getMonthStart } from '@/domain/calendar';
+import { listLeavesInRange } from '@/domain/leaves/leavesInRange';
 import type { MonthPay } from '@/domain/pay/monthPay';
 import { getTerms } from '@/domain/pay/terms';
 import { getPaidMinutes, type Shift } from '@/domain/records/shift';
@@ -56,15 +57,13 @@ export function describeMonthEvidence(source: EvidenceSource, month: string): Mo
         remarks: listShiftRemarks(source, shift),
         note: shift.note,
       })),
-    leaves: log.leaves
-      .filter((leave) => getMonth(leave.from) <= month && month <= getMonth(leave.to))
-      .map((leave) =>
-        t('evidence.leave', {
-          kind: t(`common.leaveKinds.${leave.kind}`),
-          from: formatter.formatDate(leave.from),
-          to: formatter.formatDate(leave.to),
-        }),
-      ),
+    leaves: listLeavesInRange(log.leaves, getMonthStart(month), getMonthEnd(month)).map((leave) =>
+      t('evidence.leave', {
+        kind: t(`common.leaveKinds.${leave.kind}`),
+        from: formatter.formatDate(leave.from),
+        to: formatter.formatDate(leave.to),
+      }),
+    ),
   };
 }
 

@@ -1,8 +1,9 @@
 import Mustache from 'mustache';
 import { getMonth, getMonthEnd, getMonthStart } from '@/domain/calendar';
 import { listLoggedMonths } from '@/domain/pay/payHistory';
-import { findRateTable } from '@/domain/rates';
+import { findRateTable } from '@/domain/rateTables/lookup';
 import type { Language } from '@/domain/records/fields';
+import { getTextDirection } from '@/locales/textDirection';
 import type { EvidenceScope, EvidenceSource } from './evidenceSource';
 import { describeJobFacts, type Fact } from './monthEvidence';
 import { createMonthSection, createSettlementSections } from './reportSections';
@@ -64,7 +65,7 @@ export function createReportHtml(
   const view = {
     ...content,
     language,
-    direction: language === 'he' ? 'rtl' : 'ltr',
+    direction: getTextDirection(language),
     appName: t('common.appName'),
     title: t('evidence.reportTitle'),
     disclaimer: t('evidence.disclaimer', { date: formatter.formatDate(today) }),

@@ -28,6 +28,13 @@ export function describeHours(minutes: number, t: TFunction, formatter: Formatte
   return t('common.hoursShort', { hours: formatter.formatDuration(minutes) });
 }
 
+/** Short enough for a calendar cell: "5 h" or "5:30". */
+export function describeCompactHours(minutes: number, t: TFunction, formatter: Formatter): string {
+  return minutes % 60 === 0
+    ? t('common.hoursShort', { hours: minutes / 60 })
+    : formatter.formatDuration(minutes);
+}
+
 export function describeDailyPay(
   { days, perDay }: TravelPart,
   t: TFunction,

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { WEEKDAYS } from '@/domain/calendar';
 import { rateTableSchema, WORK_ELIGIBILITIES } from '@/domain/records/rateTable';
 import type { Formatter } from '../formatter';
 import type { ChoiceKind } from './rateTableLayout';
@@ -10,7 +11,7 @@ export function listRateChoices(
 ): { value: string; label: string }[] {
   switch (kind) {
     case 'weekday':
-      return Array.from({ length: 7 }, (_, weekday) => ({
+      return WEEKDAYS.map((weekday) => ({
         value: String(weekday),
         label: formatWeekday(weekday),
       }));

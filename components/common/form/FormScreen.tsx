@@ -7,12 +7,12 @@ import type { IconName } from '@/theme/icons';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { Screen, type ScreenProps } from '../Screen';
+import { Screen, type ScreenLayoutProps } from '../Screen';
 import { TextButton } from '../TextButton';
 import { DiscardGuard } from './DiscardGuard';
 
 interface FormScreenProps<Values extends FieldValues, Output> extends Pick<
-  ScreenProps,
+  ScreenLayoutProps,
   'title' | 'headerAction' | 'children'
 > {
   form: UseFormReturn<Values, unknown, Output>;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { toggleItem } from '@/utils/toggleItem';
 import { Chip } from '../Chip';
 import type { ChoiceOption } from '../choice';
 import { Row } from '../Layout';
@@ -17,14 +18,6 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const selectedValues: unknown[] = field.value;
 
-  function toggleValue(value: unknown): void {
-    field.onChange(
-      selectedValues.includes(value)
-        ? selectedValues.filter((selectedValue) => selectedValue !== value)
-        : [...selectedValues, value],
-    );
-  }
-
   return (
     <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
       <Row role="group" aria-label={label} gap="xs" isWrapping>
@@ -34,7 +27,7 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
             role="checkbox"
             label={option.label}
             isSelected={selectedValues.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => field.onChange(toggleItem(selectedValues, option.value))}
           />
         ))}
       </Row>

@@ -35,7 +35,7 @@ export function PickerTrigger({
   const { t } = useTranslation();
   const displayedText = valueText ?? t('common.choose');
 
-  function openPicker(): void {
+  function handlePress(): void {
     Keyboard.dismiss();
     onPress();
   }
@@ -46,7 +46,7 @@ export function PickerTrigger({
         <Touchable
           aria-label={`${label}: ${displayedText}`}
           accessibilityHint={error ?? hint}
-          onPress={openPicker}
+          onPress={handlePress}
           style={styles.trigger}
         >
           <InputFrame icon={icon} hasError={Boolean(error)}>

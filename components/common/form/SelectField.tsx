@@ -7,12 +7,11 @@ import { useAppTheme } from '@/context/AppThemeContext';
 import type { IconName } from '@/theme/icons';
 import { FIELD_HEIGHT } from '@/theme/metrics';
 import { FONT_FAMILY } from '@/theme/typography';
-import { BottomSheet } from '../BottomSheet';
-import { Button } from '../Button';
 import type { ChoiceOption } from '../choice';
 import { FieldLayout } from './FieldLayout';
 import type { FieldProps } from './fieldProps';
 import { INPUT_TEXT_STYLE, InputFrame } from './InputFrame';
+import { PickerSheet } from './PickerSheet';
 import { PickerTrigger } from './PickerTrigger';
 
 interface SelectFieldProps {
@@ -67,14 +66,11 @@ export function SelectField<Values extends FieldValues, Output>({
           valueText={selectedOption?.label}
           onPress={() => setIsSheetOpen(true)}
         />
-        <BottomSheet
-          isVisible={isSheetOpen}
-          title={label}
-          onClose={closeSheet}
-          footer={<Button label={t('common.done')} onPress={closeSheet} />}
-        >
-          {picker}
-        </BottomSheet>
+        {isSheetOpen && (
+          <PickerSheet title={label} onDone={closeSheet} onCancel={closeSheet}>
+            {picker}
+          </PickerSheet>
+        )}
       </>
     );
   }

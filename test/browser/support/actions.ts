@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { DrawerParamList } from '@/constants/routes';
 import { type Backend, getCatcher } from '@/dev/backend';
+import { isEmailContact } from '@/domain/records/user';
 import { auth as englishAuth } from '@/locales/en/auth';
 import { common as englishCommon } from '@/locales/en/common';
 import { auth as hebrewAuth } from '@/locales/he/auth';
@@ -23,7 +24,7 @@ export function pressButton(page: Page, name: string | RegExp) {
 export async function signInThroughUi(page: Page, backend: Backend, typedContact: string) {
   const { auth } = await getStrings(page);
   const contact = normalizeContact(typedContact);
-  const channel = contact.includes('@') ? 'email' : 'phone';
+  const channel = isEmailContact(contact) ? 'email' : 'phone';
   const catcher = getCatcher(backend, contact);
   catcher.markAllRead(contact);
 

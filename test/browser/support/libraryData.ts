@@ -1,7 +1,7 @@
-import { STARTER_RATE_TABLES } from '@/dev/payCases/runPayCase';
 import type { Account } from '@/dev/samples/accounts';
 import { libraryEndpoints } from '@/domain/api/library';
 import { staffRateEndpoints } from '@/domain/api/rates';
+import { STARTER_RATE_TABLES } from '@/server/starter/rateTables';
 
 export async function findArticle(account: Account, topic: string, language = 'en') {
   const articles = await account.sendRequest(libraryEndpoints.list, {});

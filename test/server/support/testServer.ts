@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { startMailCatcher } from '@/dev/catchers/mailCatcher';
 import { startSmsCatcher } from '@/dev/catchers/smsCatcher';
+import { createUniqueEmail } from '@/dev/samples/accounts';
 import { authEndpoints } from '@/domain/api/auth';
+import { isEmailContact } from '@/domain/records/user';
 import { parseSettings } from '@/server/settings';
 import { setUserRole } from '@/server/staff/setUserRole';
 import { type RunningServer, startServer } from '@/server/startServer';
@@ -11,10 +12,6 @@ import { BASE_ENVIRONMENT } from './serverProcess';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
-
-export function createEmail() {
-  return `${randomUUID()}@example.org`;
-}
 
 /** Starts the real server on `databaseUrl`, with catchers for its e-mail and SMS. */
 export async function startTestServer(databaseUrl: string) {
@@ -38,12 +35,12 @@ export async function startTestServer(databaseUrl: string) {
   const url = await startInstance();
   const anonymous = createApiCaller(url);
 
-  async function requestCode(contact = createEmail()) {
+  async function requestCode(contact = createUniqueEmail()) {
     const { challengeId } = await anonymous.sendRequest(authEndpoints.start, { body: { contact } });
-    return { challengeId, code: await (contact.includes('@') ? mail : sms).waitForCode(contact) };
+    return { challengeId, code: await (isEmailContact(contact) ? mail : sms).waitForCode(contact) };
   }
 
-  async function signIn(contact = createEmail()) {
+  async function signIn(contact = createUniqueEmail()) {
     const session = await anonymous.sendRequest(authEndpoints.verify, {
       body: await requestCode(contact),
     });
@@ -51,7 +48,7 @@ export async function startTestServer(databaseUrl: string) {
   }
 
   async function signInAsStaff() {
-    const contact = createEmail();
+    const contact = createUniqueEmail();
     await setUserRole(databaseUrl, contact, 'staff');
     return signIn(contact);
   }

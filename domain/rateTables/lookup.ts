@@ -1,5 +1,5 @@
-import { getAge } from './calendar';
-import type { RateTable } from './records/rateTable';
+import { getAge } from '../calendar';
+import type { RateTable } from '../records/rateTable';
 
 /** The table with the latest `validFrom` on or before `date`. `tables` may be in any order. */
 export function findRateTable(tables: readonly RateTable[], date: string): RateTable | undefined {

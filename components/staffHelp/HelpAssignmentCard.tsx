@@ -14,7 +14,7 @@ import { useUpdateInboxRequestMutation } from '@/store/api/staffHelpApi';
 import { useStaffOptions } from './useStaffOptions';
 
 /** A request's topic and status, with the controls that assign, close and reopen it. */
-export function CaseCard({ request }: { request: StaffHelpRequest }): ReactNode {
+export function HelpAssignmentCard({ request }: { request: StaffHelpRequest }): ReactNode {
   const { t } = useTranslation();
   const staffOptions = useStaffOptions();
   const [updateRequest] = useUpdateInboxRequestMutation();

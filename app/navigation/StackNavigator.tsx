@@ -29,7 +29,7 @@ function getAvailableScreens(user: User | null): StackScreenMap {
   return { Drawer: DrawerNavigator, ...SIGNED_IN_SCREENS };
 }
 
-export function RootNavigator(): ReactNode {
+export function StackNavigator(): ReactNode {
   const { scheme, direction, colors } = useAppTheme();
   const user = useAppSelector(selectUser);
   const isMotionReduced = useReducedMotion();

@@ -5,7 +5,7 @@ import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 /** For a screen whose record no longer exists, such as a job removed on another phone. */
-export function NotFoundScreen({ title }: { title: string }): ReactNode {
+export function MissingRecordScreen({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
