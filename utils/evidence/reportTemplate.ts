@@ -10,7 +10,7 @@ h3 { margin: 10pt 0 2pt; font-size: 10.5pt; }
 h2, h3 { break-after: avoid; }
 p { margin: 3pt 0; }
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 3pt 4pt; border-bottom: 1px solid #e5e7eb; text-align: start; vertical-align: top; }
+th, td { padding: 3pt 6pt; border-bottom: 1px solid #e5e7eb; text-align: start; vertical-align: top; }
 th, .fixed, .amount { white-space: nowrap; }
 tr, footer, .summary { break-inside: avoid; }
 thead th, dt, .muted { color: #5b6472; font-size: 8.5pt; }
