@@ -1,5 +1,7 @@
+/** Encodes only the non-ASCII characters, so that a save does not copy its whole JSON again. */
 export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  const nonAsciiText = text.replace(/[\0-\x7F]+/g, '');
+  return text.length - nonAsciiText.length + new TextEncoder().encode(nonAsciiText).length;
 }
 
 /** The longest prefix of `items` whose JSON array fits in `maxBytes`. */
