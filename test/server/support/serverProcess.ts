@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import packageJson from '@/package.json';
 
 const PROJECT_ROOT = path.join(__dirname, '../../..');
+/** The arguments between `node` and the entry point in `npm start`. */
+const NODE_ARGUMENTS = packageJson.scripts.start.split(' ').slice(1, -1);
 const MAX_OUTPUT_LENGTH = 100_000;
 
 export const BASE_ENVIRONMENT = {
@@ -17,7 +20,7 @@ export const BASE_ENVIRONMENT = {
 
 /** Runs a TypeScript entry point in a process of its own, as the package scripts do. */
 export function spawnScript(scriptArguments: string[], environment: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', ...scriptArguments], {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, ...scriptArguments], {
     cwd: PROJECT_ROOT,
     env: { ...process.env, ...environment },
   });
