@@ -1,19 +1,18 @@
 import type { Page } from '@playwright/test';
 import { computeDestinationPoint } from 'geolib';
 import {
-  type Account,
   createStaff,
   createTeen,
   createUniqueEmail,
   getBirthDateForAge,
 } from '@/dev/samples/accounts';
 import { addAd, HAIFA } from '@/dev/samples/records';
-import { syncEndpoint } from '@/domain/api/sync';
 import { addDays } from '@/domain/calendar';
 import type { Coordinates } from '@/domain/records/fields';
 import { STARTER_QUESTIONS } from '@/server/starter/questions';
 import { getTodayInIsrael } from '@/server/time';
 import { openDrawerEntry, pickDateTime, pressButton, signInThroughUi } from './support/actions';
+import { continueToContact, getAdCards, openMyJobsFromSheet } from './support/boardActions';
 import { expect, test } from './support/fixtures';
 import { readOpenedLink } from './support/standIns';
 
@@ -33,38 +32,9 @@ function offsetSouth(origin: Coordinates, distanceKm: number) {
   return { lat: latitude, lng: longitude };
 }
 
-function getAdCards(page: Page) {
-  return page.getByRole('button', { name: /an hour [\d.]+ km/ });
-}
-
 async function chooseFilter(page: Page, chipLabel: string, optionLabel: string) {
   await pressButton(page, chipLabel);
   await page.getByRole('radio', { name: optionLabel }).click();
-}
-
-async function openQuestionsSheet(page: Page) {
-  await openDrawerEntry(page, 'JobBoard');
-  await pressButton(page, /Counter staff/);
-  await pressButton(page, 'Contact');
-}
-
-async function continueToContact(page: Page) {
-  await pressButton(page, 'Continue to contact');
-  return readOpenedLink(page);
-}
-
-async function openMyJobsFromSheet(page: Page) {
-  await pressButton(page, 'Close');
-  await pressButton(page, /Saved to My jobs/);
-}
-
-async function reconnectAndSync(page: Page) {
-  await Promise.all([page.waitForResponse(/\/workplaces$/), page.context().setOffline(false)]);
-}
-
-async function listStoredWorkplaces(teen: Account) {
-  const { workplaces } = await teen.sendRequest(syncEndpoint, { query: { since: 0 } });
-  return workplaces;
 }
 
 for (const { permission, origin, options } of [
@@ -250,56 +220,6 @@ test('the rights panel warns about late hours and links to the article', async (
   await pressButton(page, /These hours end late You may not work between 20:00 and 08:00/);
 
   await expect(page.getByRole('heading', { name: /late|night/i }).first()).toBeVisible();
-});
-
-test('contacting an ad again and from another phone keeps one job', async ({
-  page,
-  backend,
-  openApp,
-  openOtherPhone,
-}) => {
-  await addAd(await createStaff(backend));
-  const teen = await createTeen(backend);
-  await openApp(teen);
-  const otherPage = await openOtherPhone(teen);
-  await openQuestionsSheet(page);
-  await openQuestionsSheet(otherPage);
-  await otherPage.context().setOffline(true);
-
-  await Promise.all([page.waitForResponse(/\/workplaces$/), continueToContact(page)]);
-  await continueToContact(page);
-  await continueToContact(otherPage);
-  await reconnectAndSync(otherPage);
-
-  expect(await listStoredWorkplaces(teen)).toMatchObject([
-    { employer: 'Gelato Bar', status: 'applied' },
-  ]);
-});
-
-test('contacting an ad from a stale phone does not undo "I got the job"', async ({
-  page,
-  backend,
-  openApp,
-  openOtherPhone,
-}) => {
-  await addAd(await createStaff(backend));
-  const teen = await createTeen(backend);
-  await openApp(teen);
-  const stalePage = await openOtherPhone(teen);
-  await openQuestionsSheet(stalePage);
-  await stalePage.context().setOffline(true);
-  await openQuestionsSheet(page);
-  await continueToContact(page);
-  await openMyJobsFromSheet(page);
-  await pressButton(page, /I got the job/);
-  await page.getByRole('textbox', { name: 'Hourly wage' }).fill('61');
-  await pressButton(page, 'Save');
-  await expect.poll(() => listStoredWorkplaces(teen)).toMatchObject([{ status: 'active' }]);
-
-  await continueToContact(stalePage);
-  await reconnectAndSync(stalePage);
-
-  expect(await listStoredWorkplaces(teen)).toMatchObject([{ status: 'active', hourlyWage: 61 }]);
 });
 
 test.describe('in Hebrew', () => {

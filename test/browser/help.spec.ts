@@ -82,14 +82,16 @@ test('a retry after a lost response makes no second request', async ({
   const teen = await createTeen(backend);
   await openApp(teen);
   await fillHelpForm(page);
+  let isResponseLost = true;
   await page.route(`${backend.url}/help`, async (route) => {
+    if (!isResponseLost || route.request().method() !== 'POST') return route.continue();
     await route.fetch();
     await route.abort();
   });
   await pressButton(page, 'Send request');
   await expect(page.getByRole('alert')).toBeVisible();
 
-  await page.unroute(`${backend.url}/help`);
+  isResponseLost = false;
   await pressButton(page, 'Send request');
   await expect(page.getByRole('heading', { name: 'Help request' })).toBeVisible();
   expect(await teen.sendRequest(helpEndpoints.list, {})).toHaveLength(1);
