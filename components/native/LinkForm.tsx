@@ -4,18 +4,17 @@ import { z } from 'zod';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/form/TextField';
 import { Column } from '@/components/common/Layout';
-import { ARTICLE_LINK_PATTERN } from '@/domain/records/article';
+import { LINK_SCHEME_PATTERN } from '@/domain/records/article';
 import { useZodForm } from '@/hooks/useZodForm';
+
+const LINK_PATTERN = new RegExp(`${LINK_SCHEME_PATTERN.source}\\S+$`);
 
 export function LinkForm({ onSubmit }: { onSubmit: (url: string) => void }): ReactNode {
   const { t } = useTranslation();
   const linkRule = t('device.editor.linkRule');
-  const form = useZodForm(
-    z.object({ url: z.string().trim().regex(ARTICLE_LINK_PATTERN, linkRule) }),
-    {
-      url: '',
-    },
-  );
+  const form = useZodForm(z.object({ url: z.string().trim().regex(LINK_PATTERN, linkRule) }), {
+    url: '',
+  });
 
   return (
     <Column gap="sm">

@@ -37,8 +37,8 @@ export const ARTICLE_TOPICS = [
 ] as const;
 export type ArticleTopic = (typeof ARTICLE_TOPICS)[number];
 
-/** The only links that an article keeps. */
-export const ARTICLE_LINK_PATTERN = /^(https:\/\/|tel:|mailto:)\S+$/;
+/** The only link schemes that an article keeps. */
+export const LINK_SCHEME_PATTERN = /^(https:\/\/|tel:|mailto:)/;
 
 export const articleContentSchema = z.object({
   category: z.enum(ARTICLE_CATEGORIES),

@@ -1,6 +1,6 @@
 import { FilterXSS } from 'xss';
 import { LIMITS } from '@/domain/limits';
-import { ARTICLE_LINK_PATTERN, type ArticleContent } from '@/domain/records/article';
+import { type ArticleContent, LINK_SCHEME_PATTERN } from '@/domain/records/article';
 import { ApiError } from '@/server/http/apiError';
 
 const BLOCK_TAGS = ['p', 'div', 'h1', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote'];
@@ -15,7 +15,7 @@ const htmlFilter = new FilterXSS({
   stripIgnoreTagBody: ['script', 'style'],
   // An empty string drops the attribute. Undefined applies the allowlist and default escaping.
   onTagAttr: (_tag, name, value) =>
-    name === 'href' && !ARTICLE_LINK_PATTERN.test(value) ? '' : undefined,
+    name === 'href' && !LINK_SCHEME_PATTERN.test(value) ? '' : undefined,
 });
 
 /** Reduces `body` to the allowlist, then checks that it is neither empty nor too large. */
