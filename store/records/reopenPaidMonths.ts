@@ -13,16 +13,15 @@ function getDateRange(row: SyncedRecord): { from: string; to: string } | undefin
   return 'to' in row ? row : undefined;
 }
 
-function isEarnedAfterAnswer(row: SyncedRecord, check: MonthCheck): boolean {
-  const range = getDateRange(row);
+function hasPayAfterAnswer(check: MonthCheck, rows: SyncedRecord[]): boolean {
   const answerDate = toLocalDate(Date.parse(check.updatedAt));
-  return (
-    range !== undefined &&
-    getParentId(row) === check.workplaceId &&
-    getMonth(answerDate) === check.month &&
-    getMonth(range.from) <= check.month &&
-    range.to >= answerDate
-  );
+  if (getMonth(answerDate) !== check.month) {
+    return false;
+  }
+  return rows
+    .filter((row) => getParentId(row) === check.workplaceId)
+    .map(getDateRange)
+    .some((range) => range && getMonth(range.from) <= check.month && range.to >= answerDate);
 }
 
 /** Clears `paidInFull` where it was set mid-month and `newRows` add pay that it could not cover. */
@@ -33,7 +32,7 @@ export function reopenPaidMonths(
 ): StoredRecords {
   const reopenedChecks = records.rows.monthChecks
     .filter((check) => !check.deleted)
-    .filter((check) => check.paidInFull && newRows.some((row) => isEarnedAfterAnswer(row, check)))
+    .filter((check) => check.paidInFull && hasPayAfterAnswer(check, newRows))
     .map((check) => ({ ...check, ...createWriteStamp(stampSource, check), paidInFull: false }));
   return enqueueRows(records, 'monthChecks', reopenedChecks);
 }
