@@ -7,6 +7,7 @@ import { RefreshErrorBanner } from '@/components/common/RefreshErrorBanner';
 import { Screen } from '@/components/common/Screen';
 import { ScreenList } from '@/components/common/ScreenList';
 import { HelpRequestCard } from '@/components/help/HelpRequestCard';
+import { describeAssignee } from '@/components/staffHelp/describeAssignee';
 import { InboxFilterBar } from '@/components/staffHelp/InboxFilterBar';
 import type { ScreenProps } from '@/constants/routes';
 import type { StaffHelpRequest } from '@/domain/records/helpRequest';
@@ -25,10 +26,7 @@ export function StaffInboxScreen({ navigation }: ScreenProps<'StaffInbox'>): Rea
   const requests = currentData?.pages.flatMap((page) => page.items);
 
   function describePeople({ teen, assignee }: Pick<StaffHelpRequest, 'teen' | 'assignee'>): string {
-    const assignment = assignee
-      ? t('help.inbox.assignedTo', { name: assignee.name || t('help.unnamedStaff') })
-      : t('help.inbox.unassigned');
-    return `${teen.name || formatContact(teen.contact)} · ${assignment}`;
+    return `${teen.name || formatContact(teen.contact)} · ${describeAssignee(assignee, t)}`;
   }
 
   return (

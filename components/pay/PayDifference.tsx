@@ -57,7 +57,7 @@ export function PayDifference({
     dispatch(savePaidAnswer(workplaceId, [month], { paidInFull: !paidInFull })),
   );
   const isUnderpaid = difference !== null && difference < 0;
-  // Marking an unfinished month as paid in full would also write off its later shifts.
+  // Pay for an unfinished month is not due yet, so there is nothing to answer.
   const isAwaitingAnswer = isUnanswered(monthPay) && monthPay.lastDate < today;
 
   return (

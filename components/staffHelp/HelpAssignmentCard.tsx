@@ -11,6 +11,7 @@ import { HelpRequestHeader } from '@/components/help/HelpRequestHeader';
 import type { HelpStatus, StaffHelpRequest } from '@/domain/records/helpRequest';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useUpdateInboxRequestMutation } from '@/store/api/staffHelpApi';
+import { describeAssignee } from './describeAssignee';
 import { useStaffOptions } from './useStaffOptions';
 
 /** A request's topic and status, with the controls that assign, close and reopen it. */
@@ -31,11 +32,7 @@ export function HelpAssignmentCard({ request }: { request: StaffHelpRequest }): 
       <Row isWrapping style={styles.actions}>
         <DropdownChip
           label={t('help.inbox.assignee')}
-          chipLabel={
-            assignee
-              ? t('help.inbox.assignedTo', { name: assignee.name || t('help.unnamedStaff') })
-              : undefined
-          }
+          chipLabel={describeAssignee(assignee, t)}
           options={[{ value: null, label: t('help.inbox.unassigned') }, ...staffOptions]}
           value={assignee?.id ?? null}
           isHighlighted={assignee !== null}
